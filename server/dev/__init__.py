@@ -1,0 +1,1 @@
+"""Development tooling: stand-ins, test logins and sample data. Not part of the wheel."""
