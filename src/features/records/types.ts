@@ -26,3 +26,7 @@ export interface PayStub {
   payday: PlainDate;
   grossCents: number;
 }
+
+export type RecordType = 'shift' | 'payStub';
+
+export type RecordContent = Shift | PayStub;

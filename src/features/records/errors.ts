@@ -1,0 +1,8 @@
+/** A change that was not stored. `message` is written for the worker. */
+export class RecordsStorageError extends Error {}
+
+export function isStorageFullError(error: unknown): boolean {
+  return error instanceof Error && error.message.includes('database or disk is full');
+}
+
+export const STORAGE_FULL_MESSAGE = 'Your phone’s storage is full. Free some space and try again.';
