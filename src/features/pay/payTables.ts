@@ -1,14 +1,7 @@
+import type { ShiftType } from 'src/features/records/types';
 import type { PlainDate } from 'src/utils/plainDate';
 
-import type {
-  Holiday,
-  JobCode,
-  PayPeriod,
-  PayReferenceData,
-  Premium,
-  ShiftType,
-  Terminal,
-} from './types';
+import type { Holiday, JobCode, PayPeriod, PayReferenceData, Premium, Terminal } from './types';
 
 /** The reference data, indexed for lookups in loops over the whole timebook. */
 export interface PayTables {

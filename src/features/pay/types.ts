@@ -1,4 +1,4 @@
-export type ShiftType = 'Day' | 'Night' | 'Hoot';
+import type { ShiftType } from 'src/features/records/types';
 
 export interface Terminal {
   id: string;
