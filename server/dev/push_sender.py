@@ -1,0 +1,2 @@
+class InMemoryPushSender:
+    """Stands in for the phone platforms' gateways."""

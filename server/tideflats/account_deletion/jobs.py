@@ -1,0 +1,5 @@
+from tideflats.core.jobs import Job
+
+
+def create_jobs() -> list[Job]:
+    return []

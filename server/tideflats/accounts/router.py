@@ -1,0 +1,45 @@
+import uuid
+
+from fastapi import APIRouter, Request
+
+from tideflats.accounts import service
+from tideflats.accounts.schemas import Editor, EditorGrant, Profile, ProfileUpdate
+from tideflats.audit.service import add_audit_details
+from tideflats.auth.dependencies import EDITOR_ONLY, CurrentUser
+from tideflats.core.context import DatabaseSession
+
+profile_router = APIRouter(prefix="/profile", tags=[service.PROFILE_TAG])
+editors_router = APIRouter(prefix="/editors", tags=["Editors"], dependencies=[EDITOR_ONLY])
+
+
+@profile_router.get("")
+async def get_profile(user: CurrentUser) -> Profile:
+    return Profile.model_validate(user)
+
+
+@profile_router.patch("")
+async def update_profile(user: CurrentUser, db: DatabaseSession, body: ProfileUpdate) -> Profile:
+    await service.update_profile(db, user, body)
+    return Profile.model_validate(user)
+
+
+@editors_router.get("")
+async def list_editors(db: DatabaseSession) -> list[Editor]:
+    return [Editor.model_validate(user) for user in await service.list_editors(db)]
+
+
+@editors_router.post("")
+async def grant_editor(request: Request, db: DatabaseSession, body: EditorGrant) -> Editor:
+    user = await service.grant_editor(db, body.email)
+    add_audit_details(request, {"userId": str(user.id)})
+    return Editor.model_validate(user)
+
+
+@editors_router.delete("/{user_id}", status_code=204)
+async def remove_editor(db: DatabaseSession, user_id: uuid.UUID) -> None:
+    await service.remove_editor(db, user_id)
+
+
+router = APIRouter()
+router.include_router(profile_router)
+router.include_router(editors_router)

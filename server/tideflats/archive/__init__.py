@@ -1,0 +1,1 @@
+"""Search of past boards and tapes, and the dispatch summary."""

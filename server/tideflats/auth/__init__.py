@@ -1,0 +1,1 @@
+"""Passcode sign-in, sessions and the access dependencies of all routes."""

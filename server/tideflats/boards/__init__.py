@@ -1,0 +1,1 @@
+"""Dispatch boards: publishing, comparison and cached reads."""

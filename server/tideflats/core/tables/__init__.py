@@ -1,0 +1,1 @@
+"""The reader, cell parsers and result of every table upload."""

@@ -1,0 +1,1 @@
+"""Working rules, contract references and the safety code."""

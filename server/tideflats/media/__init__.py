@@ -1,0 +1,1 @@
+"""Serves uploaded files through signed URLs."""

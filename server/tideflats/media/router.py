@@ -1,0 +1,22 @@
+from fastapi import APIRouter
+from fastapi.responses import FileResponse
+
+from tideflats.core.context import Context
+from tideflats.core.errors import ForbiddenError, NotFoundError
+
+router = APIRouter(prefix="/media", tags=["Media"])
+
+
+@router.get("/{category}/{name}", response_class=FileResponse)
+async def get_media_file(
+    context: Context, category: str, name: str, expires: int, signature: str
+) -> FileResponse:
+    """Supports Range. Players and image views send no bearer header, so the URL is signed."""
+    key = f"{category}/{name}"
+    if not context.media.is_valid_signature(key, expires, signature):
+        raise ForbiddenError("This link has expired. Refresh and try again.", code="link_expired")
+    path = context.media.get_path(key)
+    if not path.is_file():
+        raise NotFoundError("This file was removed.")
+    headers = {"Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff"}
+    return FileResponse(path, headers=headers)

@@ -1,0 +1,1 @@
+"""Alembic migrations. They are inside the package so that the wheel can run them."""

@@ -1,0 +1,8 @@
+"""Notices, push, documents and contacts."""
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    pass

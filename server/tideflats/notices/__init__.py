@@ -1,0 +1,1 @@
+"""Alerts, announcements and tides."""

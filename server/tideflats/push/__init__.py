@@ -1,0 +1,1 @@
+"""Push registrations, the outbox and delivery."""

@@ -1,0 +1,1 @@
+"""Terminals, job codes, premiums, holidays, pay periods and the dispatch schedule."""

@@ -1,0 +1,104 @@
+import datetime as dt
+
+from fastapi import APIRouter
+
+from tideflats.auth.dependencies import EDITOR_ONLY, SIGNED_IN_ONLY
+from tideflats.core.context import DatabaseSession
+from tideflats.reference_data import editing, service
+from tideflats.reference_data.schemas import (
+    DispatchSchedule,
+    Holiday,
+    JobCode,
+    JobCodeUpdate,
+    PayPeriod,
+    RateIncrease,
+    RateIncreaseResult,
+    ReferenceData,
+    Terminal,
+    TerminalInput,
+)
+
+router = APIRouter(tags=[editing.REFERENCE_DATA_TAG])
+editor_router = APIRouter(dependencies=[EDITOR_ONLY])
+
+
+@router.get("/reference-data", dependencies=[SIGNED_IN_ONLY])
+async def get_reference_data(db: DatabaseSession) -> ReferenceData:
+    return await service.get_reference_data(db)
+
+
+@router.get("/terminals")
+async def list_terminals(db: DatabaseSession) -> list[Terminal]:
+    return await service.list_terminals(db)
+
+
+@editor_router.post("/terminals", status_code=201)
+async def create_terminal(db: DatabaseSession, body: TerminalInput) -> Terminal:
+    return await editing.create_terminal(db, body)
+
+
+@editor_router.put("/terminals/{terminal_id}")
+async def update_terminal(db: DatabaseSession, terminal_id: str, body: TerminalInput) -> Terminal:
+    return await editing.update_terminal(db, terminal_id, body)
+
+
+@editor_router.post("/job-codes", status_code=201)
+async def create_job_code(db: DatabaseSession, body: JobCode) -> JobCode:
+    await editing.create_job_code(db, body)
+    return body
+
+
+@editor_router.put("/job-codes/{code}")
+async def update_job_code(db: DatabaseSession, code: str, body: JobCodeUpdate) -> JobCode:
+    """Replace the code's fields and all its rates. `isRetired` retires or reinstates it."""
+    return await editing.update_job_code(db, code, body)
+
+
+@editor_router.post("/rate-increases")
+async def apply_rate_increase(db: DatabaseSession, body: RateIncrease) -> RateIncreaseResult:
+    """The yearly raise, for all codes that are not retired."""
+    return RateIncreaseResult(job_code_count=await editing.apply_rate_increase(db, body))
+
+
+@editor_router.post("/holidays", status_code=201)
+async def create_holiday(db: DatabaseSession, body: Holiday) -> Holiday:
+    await editing.create_holiday(db, body)
+    return body
+
+
+@editor_router.put("/holidays/{date}")
+async def update_holiday(db: DatabaseSession, date: dt.date, body: Holiday) -> Holiday:
+    await editing.delete_holiday(db, date)
+    await editing.create_holiday(db, body)
+    return body
+
+
+@editor_router.delete("/holidays/{date}", status_code=204)
+async def delete_holiday(db: DatabaseSession, date: dt.date) -> None:
+    await editing.delete_holiday(db, date)
+
+
+@editor_router.post("/pay-periods", status_code=201)
+async def create_pay_period(db: DatabaseSession, body: PayPeriod) -> PayPeriod:
+    await editing.create_pay_period(db, body)
+    return body
+
+
+@editor_router.put("/pay-periods/{start}")
+async def update_pay_period(db: DatabaseSession, start: dt.date, body: PayPeriod) -> PayPeriod:
+    await editing.delete_pay_period(db, start)
+    await editing.create_pay_period(db, body)
+    return body
+
+
+@editor_router.delete("/pay-periods/{start}", status_code=204)
+async def delete_pay_period(db: DatabaseSession, start: dt.date) -> None:
+    await editing.delete_pay_period(db, start)
+
+
+@editor_router.put("/dispatch-schedule", status_code=204)
+async def replace_dispatch_schedule(db: DatabaseSession, body: DispatchSchedule) -> None:
+    await editing.replace_dispatch_schedule(db, body)
+
+
+router.include_router(editor_router)

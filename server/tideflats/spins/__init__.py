@@ -1,0 +1,1 @@
+"""Spins, the lift list, clerk earnings and the watch list."""

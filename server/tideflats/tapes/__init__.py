@@ -1,0 +1,1 @@
+"""Hotline recordings and transcripts."""

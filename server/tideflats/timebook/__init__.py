@@ -1,0 +1,1 @@
+"""Encrypted backup of timebooks."""

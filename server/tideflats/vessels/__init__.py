@@ -1,0 +1,1 @@
+"""Ships, their calls, positions and photos, and map features."""

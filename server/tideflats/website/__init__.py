@@ -1,0 +1,1 @@
+"""Serves the companion website's build."""
