@@ -88,8 +88,6 @@ class RealtimeServer:
             raise socketio.exceptions.ConnectionRefusedError("unauthorized") from error
         except DATABASE_UNAVAILABLE_ERRORS as error:
             raise socketio.exceptions.ConnectionRefusedError("unavailable") from error
-        if not self._server.manager.is_connected(socket_id, "/"):
-            return
         board_rooms = map(events.get_board_room, DispatchSession)
         for room in (events.SIGNED_IN_ROOM, events.get_user_room(user_id), *board_rooms):
             await self._server.enter_room(socket_id, room)
