@@ -49,6 +49,20 @@ export function getMonthEnd(date: PlainDate): PlainDate {
   return addDays(getMonthStart(date, 1), -1);
 }
 
+/** The month of `date` as Sunday-first weeks, with null for the days of other months. */
+export function listMonthWeeks(date: PlainDate): (PlainDate | null)[][] {
+  const monthStart = getMonthStart(date);
+  const leadingDayCount = getWeekday(monthStart);
+  const dayCount = getDayOfMonth(getMonthEnd(date));
+
+  return Array.from({ length: Math.ceil((leadingDayCount + dayCount) / 7) }, (_, weekIndex) =>
+    Array.from({ length: 7 }, (_, weekday) => {
+      const dayOffset = weekIndex * 7 + weekday - leadingDayCount;
+      return dayOffset >= 0 && dayOffset < dayCount ? addDays(monthStart, dayOffset) : null;
+    }),
+  );
+}
+
 /** "Tuesday" */
 export function formatWeekday(date: PlainDate): string {
   return WEEKDAY_NAMES[getWeekday(date)] ?? '';

@@ -1,0 +1,78 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { RefreshControl, type RefreshControlProps, ScrollView, StyleSheet } from 'react-native';
+
+import { useTheme } from 'src/theme/theme';
+import { spacing } from 'src/theme/tokens';
+
+/** Pull to refresh. The spinner shows until the returned promise settles. */
+type RefreshHandler = () => unknown;
+
+function useRefreshControl(
+  onRefresh: RefreshHandler | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const refreshContent = (): void => {
+    setIsRefreshing(true);
+    void Promise.resolve(onRefresh()).finally(() => setIsRefreshing(false));
+  };
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshContent}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}
+
+interface ScrollContentProps {
+  onRefresh?: RefreshHandler;
+  children: ReactNode;
+}
+
+/** A screen's scrolling body, with the gutter and the usual gap between its children. */
+export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[styles.content, styles.scrollContent]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface ListContentProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
+  onRefresh?: RefreshHandler;
+  bottomPadding?: number;
+}
+
+/** A screen's body as a virtualised list. */
+export function ListContent<Item>({
+  onRefresh,
+  bottomPadding = spacing.xl,
+  ...listProps
+}: ListContentProps<Item>): ReactNode {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={{ ...styles.content, paddingBottom: bottomPadding }}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  scrollContent: { flexGrow: 1, gap: spacing.md },
+});

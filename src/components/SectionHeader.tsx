@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from 'src/theme/tokens';
+
+import { ColorDot } from './ColorDot';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface SectionHeaderProps {
+  title: string;
+  detail?: string;
+  dotColor?: string;
+}
+
+/** The heading of a group of rows in a virtualised list. */
+export function SectionHeader(props: SectionHeaderProps): ReactNode {
+  return (
+    <Column style={styles.listSpacing}>
+      <Heading {...props} />
+    </Column>
+  );
+}
+
+/** A heading with its content, inside `ScrollContent`. */
+export function Section({
+  children,
+  ...headingProps
+}: SectionHeaderProps & { children: ReactNode }): ReactNode {
+  return (
+    <Column gap="sm" style={styles.sectionSpacing}>
+      <Heading {...headingProps} />
+      {children}
+    </Column>
+  );
+}
+
+function Heading({ title, detail, dotColor }: SectionHeaderProps): ReactNode {
+  return (
+    <Row gap="sm" style={styles.heading}>
+      {dotColor ? <ColorDot color={dotColor} size={9} /> : null}
+      <Text role="heading" variant="bodyStrong" style={styles.title}>
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color="textMuted" align="right" isTabular style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  listSpacing: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  sectionSpacing: { paddingTop: spacing.xs },
+  heading: { paddingHorizontal: 2 },
+  title: { flexGrow: 1, flexShrink: 1, fontWeight: '700' },
+  detail: { flexShrink: 1 },
+});

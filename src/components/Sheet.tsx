@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from 'src/theme/theme';
+
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  /** Stays above the scrolling content, as a search field should. */
+  header?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet. iOS shows one modal at a time, so close it before opening another. */
+export function Sheet({ title, isVisible, onClose, header, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={isVisible}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          accessible={false}
+          onPress={onClose}
+          style={{ flexGrow: 1, minHeight: insets.top + 24 }}
+        />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <Row style={styles.titleRow}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          {header ? <View style={styles.header}>{header}</View> : null}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  sheet: {
+    flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  titleRow: { padding: spacing.sm, paddingLeft: spacing.gutter },
+  title: { flex: 1 },
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: { gap: spacing.md, padding: spacing.gutter, paddingTop: 0 },
+}));
