@@ -1,0 +1,857 @@
+import { baseApi as api } from "src/api/baseApi";
+export const addTagTypes = [
+  "Boards",
+  "Profile",
+  "Editors",
+  "AuditLog",
+  "Auth",
+  "Health",
+  "Media",
+  "ReferenceData",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getLatestBoard: build.query<
+        GetLatestBoardApiResponse,
+        GetLatestBoardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/boards/latest`,
+          params: {
+            session: queryArg.session,
+          },
+        }),
+        providesTags: ["Boards"],
+      }),
+      getBoardByDate: build.query<
+        GetBoardByDateApiResponse,
+        GetBoardByDateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/boards/by-date`,
+          params: {
+            session: queryArg.session,
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ["Boards"],
+      }),
+      getBoard: build.query<GetBoardApiResponse, GetBoardApiArg>({
+        query: (queryArg) => ({
+          url: `/boards/${encodeURIComponent(String(queryArg.boardId))}`,
+        }),
+        providesTags: ["Boards"],
+      }),
+      withdrawBoard: build.mutation<
+        WithdrawBoardApiResponse,
+        WithdrawBoardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/boards/${encodeURIComponent(String(queryArg.boardId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Boards"],
+      }),
+      listRecentBoards: build.query<
+        ListRecentBoardsApiResponse,
+        ListRecentBoardsApiArg
+      >({
+        query: () => ({ url: `/boards` }),
+        providesTags: ["Boards"],
+      }),
+      publishBoard: build.mutation<PublishBoardApiResponse, PublishBoardApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/boards`,
+            method: "POST",
+            body: queryArg.boardInput,
+            params: {
+              sendPush: queryArg.sendPush,
+              dryRun: queryArg.dryRun,
+            },
+          }),
+          invalidatesTags: ["Boards"],
+        },
+      ),
+      publishBoardTable: build.mutation<
+        PublishBoardTableApiResponse,
+        PublishBoardTableApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/boards/table`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            date: queryArg.date,
+            session: queryArg.session,
+            kind: queryArg.kind,
+            sendPush: queryArg.sendPush,
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["Boards"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/profile` }),
+        providesTags: ["Profile"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/profile`,
+          method: "PATCH",
+          body: queryArg.profileUpdate,
+        }),
+        invalidatesTags: ["Profile"],
+      }),
+      listEditors: build.query<ListEditorsApiResponse, ListEditorsApiArg>({
+        query: () => ({ url: `/editors` }),
+        providesTags: ["Editors"],
+      }),
+      grantEditor: build.mutation<GrantEditorApiResponse, GrantEditorApiArg>({
+        query: (queryArg) => ({
+          url: `/editors`,
+          method: "POST",
+          body: queryArg.editorGrant,
+        }),
+        invalidatesTags: ["Editors"],
+      }),
+      removeEditor: build.mutation<RemoveEditorApiResponse, RemoveEditorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/editors/${encodeURIComponent(String(queryArg.userId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Editors"],
+        },
+      ),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/audit-log`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["AuditLog"],
+      }),
+      requestPasscode: build.mutation<
+        RequestPasscodeApiResponse,
+        RequestPasscodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/passcodes`,
+          method: "POST",
+          body: queryArg.passcodeRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      listSignedInDevices: build.query<
+        ListSignedInDevicesApiResponse,
+        ListSignedInDevicesApiArg
+      >({
+        query: () => ({ url: `/auth/sessions` }),
+        providesTags: ["Auth"],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/sessions`,
+          method: "POST",
+          body: queryArg.signInRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sessions/current`, method: "DELETE" }),
+        invalidatesTags: ["Auth"],
+      }),
+      signOutDevice: build.mutation<
+        SignOutDeviceApiResponse,
+        SignOutDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["Health"],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/health/ready` }),
+        providesTags: ["Health"],
+      }),
+      getMediaFile: build.query<GetMediaFileApiResponse, GetMediaFileApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.category))}/${encodeURIComponent(String(queryArg.name))}`,
+          params: {
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: ["Media"],
+      }),
+      getReferenceData: build.query<
+        GetReferenceDataApiResponse,
+        GetReferenceDataApiArg
+      >({
+        query: () => ({ url: `/reference-data` }),
+        providesTags: ["ReferenceData"],
+      }),
+      listTerminals: build.query<ListTerminalsApiResponse, ListTerminalsApiArg>(
+        {
+          query: () => ({ url: `/terminals` }),
+          providesTags: ["ReferenceData"],
+        },
+      ),
+      createTerminal: build.mutation<
+        CreateTerminalApiResponse,
+        CreateTerminalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/terminals`,
+          method: "POST",
+          body: queryArg.terminalInput,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      updateTerminal: build.mutation<
+        UpdateTerminalApiResponse,
+        UpdateTerminalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/terminals/${encodeURIComponent(String(queryArg.terminalId))}`,
+          method: "PUT",
+          body: queryArg.terminalInput,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      createJobCode: build.mutation<
+        CreateJobCodeApiResponse,
+        CreateJobCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/job-codes`,
+          method: "POST",
+          body: queryArg.jobCode,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      updateJobCode: build.mutation<
+        UpdateJobCodeApiResponse,
+        UpdateJobCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/job-codes/${encodeURIComponent(String(queryArg.code))}`,
+          method: "PUT",
+          body: queryArg.jobCodeUpdate,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      applyRateIncrease: build.mutation<
+        ApplyRateIncreaseApiResponse,
+        ApplyRateIncreaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rate-increases`,
+          method: "POST",
+          body: queryArg.rateIncrease,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      createHoliday: build.mutation<
+        CreateHolidayApiResponse,
+        CreateHolidayApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/holidays`,
+          method: "POST",
+          body: queryArg.holiday,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      updateHoliday: build.mutation<
+        UpdateHolidayApiResponse,
+        UpdateHolidayApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/holidays/${encodeURIComponent(String(queryArg.date))}`,
+          method: "PUT",
+          body: queryArg.holiday,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      deleteHoliday: build.mutation<
+        DeleteHolidayApiResponse,
+        DeleteHolidayApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/holidays/${encodeURIComponent(String(queryArg.date))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      createPayPeriod: build.mutation<
+        CreatePayPeriodApiResponse,
+        CreatePayPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-periods`,
+          method: "POST",
+          body: queryArg.payPeriod,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      updatePayPeriod: build.mutation<
+        UpdatePayPeriodApiResponse,
+        UpdatePayPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-periods/${encodeURIComponent(String(queryArg.start))}`,
+          method: "PUT",
+          body: queryArg.payPeriod,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      deletePayPeriod: build.mutation<
+        DeletePayPeriodApiResponse,
+        DeletePayPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay-periods/${encodeURIComponent(String(queryArg.start))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+      replaceDispatchSchedule: build.mutation<
+        ReplaceDispatchScheduleApiResponse,
+        ReplaceDispatchScheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dispatch-schedule`,
+          method: "PUT",
+          body: queryArg.dispatchSchedule,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetLatestBoardApiResponse =
+  /** status 200 Successful Response */ Board | null;
+export type GetLatestBoardApiArg = {
+  session: DispatchSession;
+};
+export type GetBoardByDateApiResponse =
+  /** status 200 Successful Response */ Board | null;
+export type GetBoardByDateApiArg = {
+  session: DispatchSession;
+  date: string;
+};
+export type GetBoardApiResponse = /** status 200 Successful Response */ Board;
+export type GetBoardApiArg = {
+  boardId: string;
+};
+export type WithdrawBoardApiResponse = unknown;
+export type WithdrawBoardApiArg = {
+  boardId: string;
+};
+export type ListRecentBoardsApiResponse =
+  /** status 200 Successful Response */ BoardVersion[];
+export type ListRecentBoardsApiArg = void;
+export type PublishBoardApiResponse =
+  /** status 200 Successful Response */ BoardPublication;
+export type PublishBoardApiArg = {
+  /** False publishes a correction without a push. */
+  sendPush?: boolean;
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  boardInput: BoardInput;
+};
+export type PublishBoardTableApiResponse =
+  /** status 200 Successful Response */ BoardTablePublication;
+export type PublishBoardTableApiArg = {
+  date: string;
+  session: DispatchSession;
+  kind: BoardKind;
+  /** False publishes a correction without a push. */
+  sendPush?: boolean;
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: Blob;
+};
+export type GetProfileApiResponse =
+  /** status 200 Successful Response */ Profile;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse =
+  /** status 200 Successful Response */ Profile;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type ListEditorsApiResponse =
+  /** status 200 Successful Response */ Editor[];
+export type ListEditorsApiArg = void;
+export type GrantEditorApiResponse =
+  /** status 200 Successful Response */ Editor;
+export type GrantEditorApiArg = {
+  editorGrant: EditorGrant;
+};
+export type RemoveEditorApiResponse = unknown;
+export type RemoveEditorApiArg = {
+  userId: string;
+};
+export type ListAuditEntriesApiResponse =
+  /** status 200 Successful Response */ AuditPage;
+export type ListAuditEntriesApiArg = {
+  cursor?: number | null;
+};
+export type RequestPasscodeApiResponse = unknown;
+export type RequestPasscodeApiArg = {
+  passcodeRequest: PasscodeRequest;
+};
+export type ListSignedInDevicesApiResponse =
+  /** status 200 Successful Response */ SignedInDevice[];
+export type ListSignedInDevicesApiArg = void;
+export type SignInApiResponse =
+  /** status 201 Successful Response */ SignInResult;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  sessionId: string;
+};
+export type GetHealthApiResponse =
+  /** status 200 Successful Response */ HealthStatus;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse =
+  /** status 200 Successful Response */ HealthStatus;
+export type GetReadinessApiArg = void;
+export type GetMediaFileApiResponse = unknown;
+export type GetMediaFileApiArg = {
+  category: string;
+  name: string;
+  expires: number;
+  signature: string;
+};
+export type GetReferenceDataApiResponse =
+  /** status 200 Successful Response */ ReferenceData;
+export type GetReferenceDataApiArg = void;
+export type ListTerminalsApiResponse =
+  /** status 200 Successful Response */ Terminal[];
+export type ListTerminalsApiArg = void;
+export type CreateTerminalApiResponse =
+  /** status 201 Successful Response */ Terminal;
+export type CreateTerminalApiArg = {
+  terminalInput: TerminalInput;
+};
+export type UpdateTerminalApiResponse =
+  /** status 200 Successful Response */ Terminal;
+export type UpdateTerminalApiArg = {
+  terminalId: string;
+  terminalInput: TerminalInput;
+};
+export type CreateJobCodeApiResponse =
+  /** status 201 Successful Response */ JobCode;
+export type CreateJobCodeApiArg = {
+  jobCode: JobCode;
+};
+export type UpdateJobCodeApiResponse =
+  /** status 200 Successful Response */ JobCode;
+export type UpdateJobCodeApiArg = {
+  code: string;
+  jobCodeUpdate: JobCodeUpdate;
+};
+export type ApplyRateIncreaseApiResponse =
+  /** status 200 Successful Response */ RateIncreaseResult;
+export type ApplyRateIncreaseApiArg = {
+  rateIncrease: RateIncrease;
+};
+export type CreateHolidayApiResponse =
+  /** status 201 Successful Response */ Holiday;
+export type CreateHolidayApiArg = {
+  holiday: Holiday;
+};
+export type UpdateHolidayApiResponse =
+  /** status 200 Successful Response */ Holiday;
+export type UpdateHolidayApiArg = {
+  date: string;
+  holiday: Holiday;
+};
+export type DeleteHolidayApiResponse = unknown;
+export type DeleteHolidayApiArg = {
+  date: string;
+};
+export type CreatePayPeriodApiResponse =
+  /** status 201 Successful Response */ PayPeriod;
+export type CreatePayPeriodApiArg = {
+  payPeriod: PayPeriod;
+};
+export type UpdatePayPeriodApiResponse =
+  /** status 200 Successful Response */ PayPeriod;
+export type UpdatePayPeriodApiArg = {
+  start: string;
+  payPeriod: PayPeriod;
+};
+export type DeletePayPeriodApiResponse = unknown;
+export type DeletePayPeriodApiArg = {
+  start: string;
+};
+export type ReplaceDispatchScheduleApiResponse = unknown;
+export type ReplaceDispatchScheduleApiArg = {
+  dispatchSchedule: DispatchSchedule;
+};
+export type DispatchSession = "Day" | "Night";
+export type BoardKind = "early" | "final";
+export type PayLine = {
+  label: string;
+  minutes: number;
+  rateCents: number;
+  amountCents: number;
+};
+export type Job = {
+  terminalId: string;
+  vesselName: string | null;
+  /** Null if the job matched no code. */
+  jobCode: string | null;
+  title: string;
+  headcount: number;
+  startTime: string;
+  /** Null for the code's standard shift. */
+  minutes: number | null;
+  /** Null for the code's standard overtime. */
+  otMinutes: number | null;
+  payLines: PayLine[] | null;
+  note: string | null;
+  id: string;
+  /** Against the early board. Null without one, or for a new job. */
+  headcountChange: number | null;
+  isNew: boolean;
+};
+export type Board = {
+  id: string;
+  date: string;
+  session: DispatchSession;
+  kind: BoardKind;
+  publishedAt: string;
+  jobs: Job[];
+  earlyHeadcount: number | null;
+  /** On the early board, but not on this final one. */
+  removedJobs: Job[];
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  };
+};
+export type BoardVersion = {
+  id: string;
+  date: string;
+  session: DispatchSession;
+  kind: BoardKind;
+  publishedAt: string;
+  headcount: number;
+  /** False once superseded or withdrawn. */
+  isCurrent: boolean;
+  withdrawnAt: string | null;
+};
+export type LineIssue = {
+  sheet: string | null;
+  line: number | null;
+  column: string | null;
+  message: string;
+};
+export type UploadReport = {
+  isDryRun: boolean;
+  rowCount: number;
+  errorCount: number;
+  errors: LineIssue[];
+  warningCount: number;
+  warnings: LineIssue[];
+};
+export type JobChangeType = "added" | "changed" | "removed";
+export type JobContent = {
+  terminalId: string;
+  vesselName: string | null;
+  /** Null if the job matched no code. */
+  jobCode: string | null;
+  title: string;
+  headcount: number;
+  startTime: string;
+  /** Null for the code's standard shift. */
+  minutes: number | null;
+  /** Null for the code's standard overtime. */
+  otMinutes: number | null;
+  payLines: PayLine[] | null;
+  note: string | null;
+};
+export type JobChange = {
+  type: JobChangeType;
+  job: JobContent;
+  previousHeadcount: number | null;
+};
+export type BoardPublication = {
+  report: UploadReport;
+  /** What workers see. Null if the report has errors. */
+  board: Board | null;
+  /** The same content is already published, so nothing is written. */
+  isUnchanged: boolean;
+  sendsPush: boolean;
+  /** The kind of the published board that `changes` are against. */
+  comparedWith: BoardKind | null;
+  changes: JobChange[];
+};
+export type JobInput = {
+  /** An id, name or alias. */
+  terminal: string;
+  vesselName?: string | null;
+  /** A code or title. */
+  jobCode: string;
+  headcount: number;
+  startTime: string;
+  minutes?: number | null;
+  otMinutes?: number | null;
+  payLines?: PayLine[] | null;
+  note?: string | null;
+};
+export type BoardInput = {
+  date: string;
+  session: DispatchSession;
+  kind: BoardKind;
+  jobs: JobInput[];
+};
+export type BoardTableRow = {
+  sheet: string | null;
+  line: number;
+  terminal: string;
+  ship: string;
+  jobCode: string;
+  headcount: string;
+  startTime: string;
+  hours: string;
+  otHours: string;
+  note: string;
+};
+export type BoardTablePublication = {
+  report: UploadReport;
+  /** What workers see. Null if the report has errors. */
+  board: Board | null;
+  /** The same content is already published, so nothing is written. */
+  isUnchanged: boolean;
+  sendsPush: boolean;
+  /** The kind of the published board that `changes` are against. */
+  comparedWith: BoardKind | null;
+  changes: JobChange[];
+  rows: BoardTableRow[];
+};
+export type WorkerClass = "A" | "B" | "C" | "Casual";
+export type ShiftType = "Day" | "Night" | "Hoot";
+export type PushTopic =
+  | "dayBoard"
+  | "nightBoard"
+  | "gate"
+  | "closure"
+  | "hoot"
+  | "lowTide"
+  | "announcement";
+export type Profile = {
+  id: string;
+  email: string;
+  /** Null until onboarding is complete. */
+  workerClass: WorkerClass | null;
+  workNumber: string | null;
+  defaultShift: ShiftType;
+  isHolidayPayEnabled: boolean;
+  displayName: string | null;
+  mutedPushTopics: PushTopic[];
+  isEditor: boolean;
+};
+export type ProfileUpdate = {
+  workerClass?: WorkerClass;
+  workNumber?: string | null;
+  defaultShift?: ShiftType;
+  isHolidayPayEnabled?: boolean;
+  displayName?: string | null;
+  mutedPushTopics?: PushTopic[];
+};
+export type Editor = {
+  id: string;
+  email: string;
+  displayName: string | null;
+};
+export type EditorGrant = {
+  email: string;
+};
+export type AuditEntry = {
+  id: number;
+  createdAt: string;
+  /** Null once the editor's account is deleted. */
+  editorEmail: string | null;
+  action: string;
+  path: string;
+  details: {
+    [key: string]: string;
+  };
+};
+export type AuditPage = {
+  items: AuditEntry[];
+  nextCursor: number | null;
+};
+export type PasscodeRequest = {
+  email: string;
+};
+export type SignedInDevice = {
+  id: string;
+  deviceName: string;
+  createdAt: string;
+  lastSeenAt: string;
+  isCurrent: boolean;
+};
+export type SignInResult = {
+  token: string;
+  profile: Profile;
+};
+export type SignInRequest = {
+  email: string;
+  passcode: string;
+  deviceName?: string;
+};
+export type HealthStatus = {
+  status: "ok";
+};
+export type Terminal = {
+  name: string;
+  shortName: string;
+  aliases: string[];
+  color: string;
+  lat: number;
+  lon: number;
+  id: string;
+};
+export type JobRate = {
+  effectiveFrom: string;
+  baseRateCents: number;
+  skillDifferentialCents: number;
+  hasShiftPremiums: boolean;
+  /** Applies only without shift premiums. */
+  otMultiplierMillionths: number;
+};
+export type JobCode = {
+  title: string;
+  standardMinutes: number;
+  standardOtMinutes: number;
+  isRetired: boolean;
+  /** Ascending by date. */
+  rates: JobRate[];
+  code: string;
+};
+export type DayType = "weekday" | "weekendOrHoliday";
+export type Premium = {
+  shiftType: ShiftType;
+  dayType: DayType;
+  rateFactorMillionths: number;
+  otMultiplierMillionths: number;
+};
+export type Holiday = {
+  date: string;
+  name: string;
+  payMinutes: number;
+};
+export type PayPeriod = {
+  start: string;
+  end: string;
+  payday: string;
+};
+export type DispatchTime = {
+  session: DispatchSession;
+  /** 0 is Sunday. */
+  weekday: number;
+  time: string;
+};
+export type ReferenceData = {
+  terminals: Terminal[];
+  jobCodes: JobCode[];
+  premiums: Premium[];
+  holidays: Holiday[];
+  payPeriods: PayPeriod[];
+  dispatchSchedule: DispatchTime[];
+};
+export type TerminalInput = {
+  name: string;
+  shortName: string;
+  aliases: string[];
+  color: string;
+  lat: number;
+  lon: number;
+};
+export type JobCodeUpdate = {
+  title: string;
+  standardMinutes: number;
+  standardOtMinutes: number;
+  isRetired: boolean;
+  /** Ascending by date. */
+  rates: JobRate[];
+};
+export type RateIncreaseResult = {
+  jobCodeCount: number;
+};
+export type RateIncrease = {
+  effectiveFrom: string;
+  /** Added to the base rate in effect on the day before. */
+  increaseCents: number;
+};
+export type DispatchSchedule = {
+  times: DispatchTime[];
+};
+export const {
+  useGetLatestBoardQuery,
+  useGetBoardByDateQuery,
+  useGetBoardQuery,
+  useWithdrawBoardMutation,
+  useListRecentBoardsQuery,
+  usePublishBoardMutation,
+  usePublishBoardTableMutation,
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+  useListEditorsQuery,
+  useGrantEditorMutation,
+  useRemoveEditorMutation,
+  useListAuditEntriesQuery,
+  useRequestPasscodeMutation,
+  useListSignedInDevicesQuery,
+  useSignInMutation,
+  useSignOutMutation,
+  useSignOutDeviceMutation,
+  useGetHealthQuery,
+  useGetReadinessQuery,
+  useGetMediaFileQuery,
+  useGetReferenceDataQuery,
+  useListTerminalsQuery,
+  useCreateTerminalMutation,
+  useUpdateTerminalMutation,
+  useCreateJobCodeMutation,
+  useUpdateJobCodeMutation,
+  useApplyRateIncreaseMutation,
+  useCreateHolidayMutation,
+  useUpdateHolidayMutation,
+  useDeleteHolidayMutation,
+  useCreatePayPeriodMutation,
+  useUpdatePayPeriodMutation,
+  useDeletePayPeriodMutation,
+  useReplaceDispatchScheduleMutation,
+} = injectedRtkApi;

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+
+import { CardList } from 'src/components/Card';
+import { ListRow } from 'src/components/ListRow';
+import { IconTile } from 'src/components/Tile';
+import { selectEmail } from 'src/features/auth/authSlice';
+import { useAppSelector } from 'src/hooks/redux';
+import { joinDetails } from 'src/utils/text';
+
+import { selectProfile } from '../profileState';
+
+/** Who is signed in, or for a guest the way to sign in. */
+export function AccountRow(): ReactNode {
+  const navigation = useNavigation();
+  const email = useAppSelector(selectEmail);
+  const { workerClass, workNumber, isEditor } = useAppSelector(selectProfile) ?? {};
+  const classLabel = workerClass === 'Casual' ? workerClass : workerClass && `Class ${workerClass}`;
+
+  return (
+    <CardList>
+      {email ? (
+        <ListRow
+          leading={<IconTile icon={UserRound} />}
+          title={joinDetails(classLabel, workNumber, isEditor && 'Editor') || 'Signed in'}
+          subtitle={email}
+        />
+      ) : (
+        <ListRow
+          leading={<IconTile icon={UserRound} />}
+          title="Sign in"
+          subtitle="For boards, spins and your timebook"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+    </CardList>
+  );
+}

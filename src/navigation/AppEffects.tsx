@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { api } from 'src/api/generated';
+import { useRealtime } from 'src/features/realtime/useRealtime';
+import { useRefetchTriggers } from 'src/features/realtime/useRefetchTriggers';
+import { useProfileSync } from 'src/features/profile/useProfileSync';
+import { useCachedQuery } from 'src/features/responseCache/useCachedQuery';
+
+import { AccountGate } from './AccountGate';
+import { useAccountNavigation } from './useAccountNavigation';
+
+/** Work that goes on whichever screen is open. Mounted once navigation is ready. */
+export function AppEffects(): ReactNode {
+  useRefetchTriggers();
+  useAccountNavigation();
+
+  return (
+    <AccountGate guestFallback={null}>
+      <SignedInEffects />
+    </AccountGate>
+  );
+}
+
+function SignedInEffects(): null {
+  useRealtime();
+  useProfileSync();
+  useCachedQuery(api.endpoints.getReferenceData, undefined);
+  return null;
+}

@@ -1,0 +1,75 @@
+import {
+  type DrawerContentComponentProps,
+  DrawerContentScrollView,
+} from '@react-navigation/drawer';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconComponent } from 'src/components/Icon';
+import { Logo } from 'src/components/Logo';
+import { Column, Row } from 'src/components/Stack';
+import { Text } from 'src/components/Text';
+import { Touchable } from 'src/components/Touchable';
+import { AccountRow } from 'src/features/profile/components/AccountRow';
+import { selectProfile } from 'src/features/profile/profileState';
+import { useAppSelector } from 'src/hooks/redux';
+import { spacing } from 'src/theme/tokens';
+
+import { ExtraScreenContext } from './extraScreen';
+import type { RootRoutes } from './routes';
+
+interface MenuItem {
+  route: keyof RootRoutes;
+  label: string;
+  icon: IconComponent;
+  isForEditors?: boolean;
+}
+
+const MENU_ITEMS: MenuItem[] = [{ route: 'Settings', label: 'Settings', icon: Settings }];
+
+export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNode {
+  const extraScreen = useContext(ExtraScreenContext);
+  const isEditor = useAppSelector(selectProfile)?.isEditor;
+  const items = MENU_ITEMS.filter((item) => isEditor || !item.isForEditors);
+  if (extraScreen) items.push({ route: 'Extra', ...extraScreen });
+
+  return (
+    <DrawerContentScrollView>
+      <Column gap="md" style={styles.account}>
+        <Row gap="md" style={styles.brand}>
+          <Logo size={36} />
+          <Text variant="title">Tideflats</Text>
+        </Row>
+        <AccountRow />
+      </Column>
+      {items.map(({ route, label, icon }) => (
+        <Touchable
+          key={route}
+          style={styles.item}
+          onPress={() => {
+            navigation.closeDrawer();
+            navigation.navigate(route);
+          }}
+        >
+          <Icon icon={icon} color="textMuted" />
+          <Text variant="row" style={styles.label}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </DrawerContentScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  account: { paddingBottom: spacing.sm },
+  brand: { padding: spacing.xs },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+import type { ScreenGroup } from '../screenGroup';
+
+export type ShipRoutes = Record<never, never>;
+
+export const shipScreens: ScreenGroup<ShipRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenGroup } from '../screenGroup';
+
+export type SpinRoutes = Record<never, never>;
+
+export const spinScreens: ScreenGroup<SpinRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenGroup } from '../screenGroup';
+
+export type TimebookRoutes = Record<never, never>;
+
+export const timebookScreens: ScreenGroup<TimebookRoutes> = {};

@@ -1,0 +1,59 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+
+import { Banner } from 'src/components/Banner';
+import { EmptyState } from 'src/components/EmptyState';
+import { QueryBoundary, StaleBanner } from 'src/components/QueryBoundary';
+import { Column } from 'src/components/Stack';
+import { BoardList } from 'src/features/dispatch/components/BoardList';
+import { CountdownCard } from 'src/features/dispatch/components/CountdownCard';
+import { SessionDateControls } from 'src/features/dispatch/components/SessionDateControls';
+import { useDispatchBoard } from 'src/features/dispatch/useDispatchBoard';
+import { useToday } from 'src/hooks/useNow';
+import { formatLongDate } from 'src/utils/plainDate';
+
+export function DispatchScreen(): ReactNode {
+  const today = useToday();
+  const { session, date, maxDate, query, currentBoards, selectSession, selectDate } =
+    useDispatchBoard();
+  const board = query.currentData;
+
+  const header = (
+    <Column gap="md">
+      <StaleBanner query={query} subject="Board" />
+      <SessionDateControls
+        session={session}
+        date={date}
+        maxDate={maxDate}
+        onChangeSession={selectSession}
+        onChangeDate={selectDate}
+      />
+      {board && board.date < today && (
+        <Banner
+          tone="neutral"
+          icon={CalendarClock}
+          message={`This board is from ${formatLongDate(board.date)}.`}
+        />
+      )}
+      <CountdownCard session={session} date={date} board={board} currentBoards={currentBoards} />
+      <QueryBoundary query={query}>
+        {(loadedBoard) =>
+          !loadedBoard?.jobs.length && (
+            <EmptyState
+              icon={ClipboardList}
+              title={loadedBoard ? 'No work on this board' : `No ${session.toLowerCase()} board`}
+              message={
+                loadedBoard
+                  ? 'The board was posted with no jobs. Try the other session.'
+                  : `Nothing is posted for ${formatLongDate(date)}. A new board shows up here by itself.`
+              }
+            />
+          )
+        }
+      </QueryBoundary>
+    </Column>
+  );
+
+  return <BoardList board={board} header={header} onRefresh={query.refetch} />;
+}

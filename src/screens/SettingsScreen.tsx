@@ -1,0 +1,76 @@
+import Constants from 'expo-constants';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+
+import { Button } from 'src/components/Button';
+import { Card } from 'src/components/Card';
+import { useConfirm } from 'src/components/ConfirmDialog';
+import { Logo } from 'src/components/Logo';
+import { Screen } from 'src/components/Screen';
+import { ScrollContent } from 'src/components/ScrollContent';
+import { Section } from 'src/components/SectionHeader';
+import { Row } from 'src/components/Stack';
+import { Text } from 'src/components/Text';
+import { showErrorToast } from 'src/components/Toast';
+import { selectIsSignedIn } from 'src/features/auth/authSlice';
+import { signOut } from 'src/features/auth/authThunks';
+import { selectWaitingChangeCount } from 'src/features/backup/backupSlice';
+import { ThemeSettings } from 'src/features/preferences/ThemeSettings';
+import { AccountRow } from 'src/features/profile/components/AccountRow';
+import { ProfileSettings } from 'src/features/profile/components/ProfileSettings';
+import { useAppDispatch, useAppSelector } from 'src/hooks/redux';
+import { INDEPENDENCE_STATEMENT } from 'src/utils/independence';
+import { formatCount } from 'src/utils/text';
+
+export function SettingsScreen(): ReactNode {
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+
+  return (
+    <Screen title="Settings">
+      <ScrollContent>
+        <AccountRow />
+        <ProfileSettings />
+        <ThemeSettings />
+        <AboutSection />
+        {isSignedIn && <SignOutButton />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function AboutSection(): ReactNode {
+  return (
+    <Section title="About">
+      <Card>
+        <Row gap="sm">
+          <Logo size={28} />
+          <Text variant="row">Tideflats {Constants.expoConfig?.version}</Text>
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {INDEPENDENCE_STATEMENT} Pay figures are estimates before taxes.
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+function SignOutButton(): ReactNode {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const waitingChangeCount = useAppSelector(selectWaitingChangeCount);
+
+  async function confirmSignOut(): Promise<void> {
+    const waitingNotice =
+      waitingChangeCount > 0
+        ? `Not backed up yet: ${formatCount(waitingChangeCount, 'change')}. `
+        : '';
+    const isConfirmed = await confirm({
+      title: 'Sign out?',
+      message: `${waitingNotice}Your timebook stays on this phone and is here when you sign in again.`,
+      confirmLabel: 'Sign out',
+    });
+    if (isConfirmed) await dispatch(signOut()).catch(showErrorToast);
+  }
+
+  return <Button variant="outline" icon={LogOut} label="Sign out" onPress={confirmSignOut} />;
+}

@@ -1,0 +1,37 @@
+import type { DatabaseProvider } from './database';
+import type { HttpClient } from './httpClient';
+import type { ConnectRealtime } from './realtime';
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage extends SecureStorage {
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface CrashReporter {
+  captureException(error: unknown): void;
+}
+
+/** Everything that the app needs from the phone and the network. The entry point supplies it. */
+export interface Services {
+  httpClient: HttpClient;
+  connectRealtime: ConnectRealtime;
+  network: NetworkMonitor;
+  keyValueStorage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  databases: DatabaseProvider;
+  crashReporter: CrashReporter;
+  getRandomBytes(byteCount: number): Uint8Array;
+  /** Names this phone in the list of signed-in devices. */
+  deviceName: string;
+}
