@@ -18,7 +18,6 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
   moduleNameMapper: { '^src/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };
