@@ -7,6 +7,7 @@ import {
 import { getStandardHours, type PayTables } from 'src/features/pay/payTables';
 import { sumBy } from 'src/utils/collections';
 import type { PlainDate } from 'src/utils/plainDate';
+import { formatShipName } from 'src/utils/shipName';
 
 type BoardIdentity = Pick<Board, 'date' | 'session'>;
 
@@ -34,7 +35,7 @@ export function convertJobToShift(tables: PayTables, board: BoardIdentity, job: 
     shiftType,
     ...(job.jobCode !== null && { jobCode: job.jobCode }),
     terminalId: job.terminalId,
-    vesselName: job.vesselName,
+    vesselName: job.vesselName && formatShipName(job.vesselName),
     minutes: job.minutes ?? standardHours.minutes,
     otMinutes: job.otMinutes ?? standardHours.otMinutes,
   };

@@ -13,15 +13,17 @@ import { cacheResponse } from 'src/features/responseCache/responseCache';
 import { useAppDispatch } from 'src/hooks/redux';
 import { formatWholeDollars } from 'src/utils/money';
 import { formatClockTime } from 'src/utils/portTime';
+import { formatShipName } from 'src/utils/shipName';
 import { formatSignedInteger, joinDetails } from 'src/utils/text';
 
 import { useJobPay } from '../useJobPay';
 
 function describeJob(job: Job): string {
-  return joinDetails(job.jobCode, job.vesselName, formatClockTime(job.startTime));
+  const shipName = job.vesselName && formatShipName(job.vesselName);
+  return joinDetails(job.jobCode, formatClockTime(job.startTime), shipName);
 }
 
-export function JobChangePill({ job }: { job: Job }): ReactNode {
+function JobChangePill({ job }: { job: Job }): ReactNode {
   if (job.isNew) return <Pill label="New" tone="success" />;
   if (!job.headcountChange) return null;
 

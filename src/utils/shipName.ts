@@ -1,0 +1,10 @@
+/** Shipping lines' initials and Roman numerals, which stay in capitals. */
+const CAPITALS_PATTERN = /^([^AEIOUY]+|[IVX]+|ONE|YM|NYK|MOL|OOCL|APL|CMA|COSCO|ZIM|TOTE)$/;
+
+/** AIS and the schedules write names in capitals: "YM TRILLION" gives "YM Trillion". */
+export function formatShipName(name: string): string {
+  if (name !== name.toUpperCase()) return name;
+  return name.replace(/[^\s./-]+/g, (word) =>
+    CAPITALS_PATTERN.test(word) ? word : word[0] + word.slice(1).toLowerCase(),
+  );
+}
