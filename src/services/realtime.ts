@@ -34,8 +34,10 @@ export const connectRealtime: ConnectRealtime = (baseUrl, token, handlers) => {
 
   socket.on('connect', () => handlers.onConnectionChange(true));
   socket.on('connect_error', retryAfterRefusal);
-  socket.on('disconnect', () => {
+  socket.on('disconnect', (reason) => {
     handlers.onConnectionChange(false);
+    // The server closes the sockets of a revoked session. A request finds out, by its 401.
+    if (reason === 'io server disconnect') handlers.onResourceChange('Profile');
     retryAfterRefusal();
   });
   socket.on('board:published', () => handlers.onResourceChange('Boards'));

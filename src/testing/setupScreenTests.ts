@@ -31,3 +31,9 @@ const printWarning = console.warn;
 console.warn = (message, ...details) => {
   if (!String(message).startsWith('InteractionManager')) printWarning(message, ...details);
 };
+
+// The whole app runs on real timers, so navigation and lists also update between a test's steps.
+const printError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act')) printError(message, ...details);
+};

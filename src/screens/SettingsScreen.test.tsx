@@ -1,0 +1,53 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp, restartApp } from 'src/testing/renderApp';
+import { ErrorResponse } from 'src/testing/testServices';
+
+async function selectOption(name) {
+  const option = await screen.findByRole('radio', { name });
+  await act(async () => fireEvent.press(option));
+}
+
+test('a change made offline is sent after a restart with signal', async () => {
+  const phone = await renderApp({ path: 'settings' });
+  await screen.findByText('Default shift');
+  await act(async () => phone.setIsOnline(false));
+  await selectOption('Hoot');
+  await restartApp(phone, 'settings');
+  const updateProfile = jest.fn(phone.responses['PATCH /profile']);
+  phone.responses['PATCH /profile'] = updateProfile;
+
+  await act(async () => phone.setIsOnline(true));
+
+  await waitFor(() => expect(updateProfile).toHaveBeenCalled());
+  expect(updateProfile.mock.calls[0][0].body).toEqual({ defaultShift: 'Hoot' });
+});
+
+test("a refused change is undone, with the server's message", async () => {
+  const responses = { 'PATCH /profile': new ErrorResponse(422, 'Not allowed.') };
+  await renderApp({ path: 'settings', responses });
+
+  await selectOption('Hoot');
+
+  expect(await screen.findByText('Not allowed.')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
+});
+
+test('a work number of two digits is refused beside its field', async () => {
+  await renderApp({ path: 'settings' });
+  fireEvent.press(await screen.findByText('Work number'));
+
+  fireEvent.changeText(screen.getByPlaceholderText('3 to 7 digits'), '12');
+  fireEvent.press(screen.getByText('Save number'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('A work number has 3 to 7 digits.');
+});
+
+test('the chosen theme survives a restart', async () => {
+  const phone = await renderApp({ path: 'settings' });
+  await selectOption('Dark');
+
+  await restartApp(phone, 'settings');
+
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
