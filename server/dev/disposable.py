@@ -13,12 +13,11 @@ from fastapi import FastAPI
 from dev.app import create_dev_app
 from dev.databases import create_temporary_database
 from dev.features import create_dev_jobs, seed_sample_data
+from dev.processes import LOOPBACK_HOST
 from dev.settings import DevSettings
 from tideflats.core.http_server import create_http_server
 from tideflats.migrations.runner import migrate_database
 from tideflats.worker import create_jobs, run_worker
-
-LOOPBACK_HOST = "127.0.0.1"
 
 
 @asynccontextmanager

@@ -16,7 +16,6 @@ from dev import (
     push,
     spins,
     tapes,
-    timebook,
     vessels,
 )
 from tideflats.core.context import AppContext
@@ -27,7 +26,6 @@ FEATURE_MODULES = (
     accounts,
     boards,
     billing,
-    timebook,
     vessels,
     spins,
     tapes,

@@ -12,7 +12,8 @@ from hypothesis import settings as hypothesis_settings
 
 from dev.app import create_dev_services
 from dev.databases import create_temporary_database
-from dev.disposable import LOOPBACK_HOST, serve_in_background
+from dev.disposable import serve_in_background
+from dev.processes import LOOPBACK_HOST
 from dev.settings import DevSettings
 from tests.support import ApiClient, RecordingSocket
 from tideflats.accounts.models import User

@@ -7,6 +7,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.routing import iter_route_contexts
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from tideflats.account_deletion.router import router as account_deletion_router
@@ -66,8 +67,10 @@ ROUTERS = (
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    routes = iter_route_contexts(app.routes)
+    tags = sorted({tag for route in routes for tag in getattr(route, "tags", ())})
     first_attempt_finished = asyncio.Event()
-    relay_task = asyncio.create_task(app.state.realtime.relay_events(first_attempt_finished))
+    relay_task = asyncio.create_task(app.state.realtime.relay_events(tags, first_attempt_finished))
     await first_attempt_finished.wait()
     try:
         yield

@@ -5,9 +5,11 @@ export const addTagTypes = [
   "Editors",
   "AuditLog",
   "Auth",
+  "Billing",
   "Health",
   "Media",
   "ReferenceData",
+  "Timebook",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -183,6 +185,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Auth"],
       }),
+      getEntitlement: build.query<
+        GetEntitlementApiResponse,
+        GetEntitlementApiArg
+      >({
+        query: () => ({ url: `/billing/entitlement` }),
+        providesTags: ["Billing"],
+      }),
+      startTrial: build.mutation<StartTrialApiResponse, StartTrialApiArg>({
+        query: () => ({ url: `/billing/trial`, method: "POST" }),
+        invalidatesTags: ["Billing"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["Health"],
@@ -344,6 +357,58 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["ReferenceData"],
       }),
+      getBackup: build.query<GetBackupApiResponse, GetBackupApiArg>({
+        query: () => ({ url: `/timebook/backup` }),
+        providesTags: ["Timebook"],
+      }),
+      createBackup: build.mutation<CreateBackupApiResponse, CreateBackupApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/timebook/backup`,
+            method: "POST",
+            body: queryArg.backupCreation,
+          }),
+          invalidatesTags: ["Timebook"],
+        },
+      ),
+      replaceBackupKey: build.mutation<
+        ReplaceBackupKeyApiResponse,
+        ReplaceBackupKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/timebook/backup/key`,
+          method: "PUT",
+          body: queryArg.backupKeyUpdate,
+        }),
+        invalidatesTags: ["Timebook"],
+      }),
+      resetBackup: build.mutation<ResetBackupApiResponse, ResetBackupApiArg>({
+        query: (queryArg) => ({
+          url: `/timebook/backup/reset`,
+          method: "POST",
+          body: queryArg.backupKeyUpdate,
+        }),
+        invalidatesTags: ["Timebook"],
+      }),
+      pullRecords: build.query<PullRecordsApiResponse, PullRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/timebook/records`,
+          params: {
+            keyId: queryArg.keyId,
+            epoch: queryArg.epoch,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Timebook"],
+      }),
+      pushRecords: build.mutation<PushRecordsApiResponse, PushRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/timebook/records`,
+          method: "POST",
+          body: queryArg.recordBatch,
+        }),
+        invalidatesTags: ["Timebook"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -434,6 +499,12 @@ export type SignOutDeviceApiResponse = unknown;
 export type SignOutDeviceApiArg = {
   sessionId: string;
 };
+export type GetEntitlementApiResponse =
+  /** status 200 Successful Response */ Entitlement;
+export type GetEntitlementApiArg = void;
+export type StartTrialApiResponse =
+  /** status 200 Successful Response */ Entitlement;
+export type StartTrialApiArg = void;
 export type GetHealthApiResponse =
   /** status 200 Successful Response */ HealthStatus;
 export type GetHealthApiArg = void;
@@ -513,6 +584,33 @@ export type DeletePayPeriodApiArg = {
 export type ReplaceDispatchScheduleApiResponse = unknown;
 export type ReplaceDispatchScheduleApiArg = {
   dispatchSchedule: DispatchSchedule;
+};
+export type GetBackupApiResponse =
+  /** status 200 Successful Response */ BackupOverview;
+export type GetBackupApiArg = void;
+export type CreateBackupApiResponse = unknown;
+export type CreateBackupApiArg = {
+  backupCreation: BackupCreation;
+};
+export type ReplaceBackupKeyApiResponse = unknown;
+export type ReplaceBackupKeyApiArg = {
+  backupKeyUpdate: BackupKeyUpdate;
+};
+export type ResetBackupApiResponse = unknown;
+export type ResetBackupApiArg = {
+  backupKeyUpdate: BackupKeyUpdate;
+};
+export type PullRecordsApiResponse =
+  /** status 200 Successful Response */ RecordPage;
+export type PullRecordsApiArg = {
+  keyId: string;
+  epoch: string;
+  cursor: number;
+};
+export type PushRecordsApiResponse =
+  /** status 200 Successful Response */ RecordBatchResult;
+export type PushRecordsApiArg = {
+  recordBatch: RecordBatch;
 };
 export type DispatchSession = "Day" | "Night";
 export type BoardKind = "early" | "final";
@@ -731,6 +829,14 @@ export type SignInRequest = {
   passcode: string;
   deviceName?: string;
 };
+export type EntitlementStatus = "none" | "trial" | "active" | "expired";
+export type EntitlementSource = "trial" | "grant";
+export type Entitlement = {
+  status: EntitlementStatus;
+  expiresAt: string | null;
+  source: EntitlementSource | null;
+  isTrialAvailable: boolean;
+};
 export type HealthStatus = {
   status: "ok";
 };
@@ -818,6 +924,64 @@ export type RateIncrease = {
 export type DispatchSchedule = {
   times: DispatchTime[];
 };
+export type BackupKey = {
+  keyId: string;
+  /** Raised by each passphrase change. */
+  revision: number;
+  salt: string;
+  memoryKib: number;
+  passCount: number;
+  wrappedKey: string;
+};
+export type CloudCopy = {
+  key: BackupKey;
+  epoch: string;
+  /** The cursor of a client that has pulled every record. */
+  sequence: number;
+  shiftCount: number;
+};
+export type BackupOverview = {
+  userId: string;
+  /** Milliseconds since the epoch. */
+  serverTime: number;
+  cloudCopy: CloudCopy | null;
+};
+export type BackupCreation = {
+  /** The account that the key was wrapped for. */
+  userId: string;
+  key: BackupKey;
+};
+export type BackupKeyUpdate = {
+  keyId: string;
+  epoch: string;
+  key: BackupKey;
+};
+export type RecordType = "shift" | "payStub";
+export type EncryptedRecord = {
+  id: string;
+  formatVersion: number;
+  recordType: RecordType;
+  updatedAt: number;
+  deleted: boolean;
+  ciphertext: string;
+};
+export type RecordPage = {
+  records: EncryptedRecord[];
+  cursor: number;
+  hasMore: boolean;
+};
+export type RecordBatchResult = {
+  /** Stored records that beat pushed ones. */
+  winners: EncryptedRecord[];
+  /** A client at this cursor may skip to `sequence`. */
+  previousSequence: number;
+  sequence: number;
+};
+export type RecordBatch = {
+  keyId: string;
+  epoch: string;
+  records: EncryptedRecord[];
+};
 export const {
   useGetLatestBoardQuery,
   useGetBoardByDateQuery,
@@ -837,6 +1001,8 @@ export const {
   useSignInMutation,
   useSignOutMutation,
   useSignOutDeviceMutation,
+  useGetEntitlementQuery,
+  useStartTrialMutation,
   useGetHealthQuery,
   useGetReadinessQuery,
   useGetMediaFileQuery,
@@ -854,4 +1020,10 @@ export const {
   useUpdatePayPeriodMutation,
   useDeletePayPeriodMutation,
   useReplaceDispatchScheduleMutation,
+  useGetBackupQuery,
+  useCreateBackupMutation,
+  useReplaceBackupKeyMutation,
+  useResetBackupMutation,
+  usePullRecordsQuery,
+  usePushRecordsMutation,
 } = injectedRtkApi;

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tideflats.core.enums import DispatchSession
 
 EVENT_CHANNEL = "tideflats_events"
+RESOURCE_CHANGED = "resource:changed"
 SIGNED_IN_ROOM = "signed-in"
 
 
@@ -41,7 +42,7 @@ async def emit_resource_changed(
 ) -> None:
     """Make every client, or those of `user_id`, refetch the queries of the OpenAPI tag `tag`."""
     room = get_user_room(user_id) if user_id else SIGNED_IN_ROOM
-    await emit_event(db, room, "resource:changed", {"tag": tag})
+    await emit_event(db, room, RESOURCE_CHANGED, {"tag": tag})
 
 
 async def disconnect_room(db: AsyncSession, room: str) -> None:
