@@ -1,30 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { resourceChanged } from 'src/features/realtime/realtimeSlice';
 import type { RecordsState } from 'src/features/records/recordsSlice';
 
-/** `locked`: a cloud copy exists, and this device does not hold its key. */
-export type BackupMode = 'off' | 'locked' | 'on';
-
-/** What the device knows of the backup without the network. */
-export interface BackupSummary {
-  mode: BackupMode;
-  lastSyncedAt: number | null;
-  cloudShiftCount: number;
-  /** Shifts of the cloud copy that an unlock and a first sync will add to this device. */
-  lockedShiftCount: number;
-  unreadableCount: number;
-}
-
-export interface SyncFailure {
-  /** True if the server could not be reached, so that a retry alone can succeed. */
-  isTransient: boolean;
-  message: string;
-}
-
-export interface SyncProgress {
-  direction: 'restore' | 'upload';
-  fraction: number;
-}
+import { TIMEBOOK_TAG } from './backupApi';
+import type { BackupSummary, SyncFailure, SyncProgress } from './types';
 
 export interface BackupState {
   /** Null until it has been read from storage. */
@@ -66,6 +46,10 @@ export const backupSlice = createSlice({
       state.failure = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(resourceChanged, (state, { payload }) => {
+      if (payload.tag === TIMEBOOK_TAG) state.syncRequestCount += 1;
+    }),
   selectors: {
     selectBackup: (state) => state,
     selectIsBackupOn: (state) => state.summary?.mode === 'on',

@@ -7,8 +7,11 @@ export function getNaturalKey(content: RecordContent): string {
   return 'payday' in content ? content.payday : `${content.date} ${content.shiftType}`;
 }
 
-export function hasSameDetails(first: Shift, second: Shift): boolean {
-  const fields = Object.keys(first) as (keyof Shift)[];
+export function hasSameDetails<Content extends RecordContent>(
+  first: Content,
+  second: Content,
+): boolean {
+  const fields = Object.keys(first) as (keyof Content)[];
   return fields.every((field) => field === 'id' || first[field] === second[field]);
 }
 

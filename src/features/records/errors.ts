@@ -1,5 +1,7 @@
-/** A change that was not stored. `message` is written for the worker. */
-export class RecordsStorageError extends Error {}
+import { UserFacingError } from 'src/services/apiError';
+
+/** A change that was not stored. */
+export class RecordsStorageError extends UserFacingError {}
 
 export function isStorageFullError(error: unknown): boolean {
   return error instanceof Error && error.message.includes('database or disk is full');

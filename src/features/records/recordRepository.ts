@@ -102,17 +102,14 @@ export async function markDeletionPending(transaction: SqlExecutor, id: string):
   );
 }
 
-/** Returns the shift, or null if it has a tombstone or another shift has its date and type. */
+/** Returns the shift, or null if it has become a tombstone. */
 export async function cancelPendingDeletion(
   transaction: SqlExecutor,
   id: string,
 ): Promise<Shift | null> {
   const [row] = await transaction.query<{ content: string }>(
     `UPDATE records SET is_deletion_pending = FALSE
-     WHERE id = ? AND is_deletion_pending AND NOT EXISTS (
-       SELECT 1 FROM visible_records AS other WHERE other.natural_key = records.natural_key
-     )
-     RETURNING content`,
+     WHERE id = ? AND content IS NOT NULL RETURNING content`,
     [id],
   );
   return row ? JSON.parse(row.content) : null;

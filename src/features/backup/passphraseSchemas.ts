@@ -1,0 +1,33 @@
+import * as z from 'zod/mini';
+
+import { isPassphraseLongEnough, MIN_PASSPHRASE_LENGTH } from './crypto/keys';
+
+export function isConfirmationWord(typedText: string, word: string): boolean {
+  return typedText.trim().toUpperCase() === word;
+}
+
+export function createNewPassphraseSchema(confirmationWord?: string) {
+  return z
+    .object({
+      passphrase: z
+        .string()
+        .check(
+          z.refine(isPassphraseLongEnough, `Use at least ${MIN_PASSPHRASE_LENGTH} characters.`),
+        ),
+      repeatedPassphrase: z.string(),
+      confirmation: z
+        .string()
+        .check(
+          z.refine(
+            (text) => !confirmationWord || isConfirmationWord(text, confirmationWord),
+            `Type ${confirmationWord} to go on.`,
+          ),
+        ),
+    })
+    .check(
+      z.refine(({ passphrase, repeatedPassphrase }) => passphrase === repeatedPassphrase, {
+        path: ['repeatedPassphrase'],
+        error: 'The two passphrases don’t match.',
+      }),
+    );
+}

@@ -1,0 +1,23 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+
+import { NewPassphraseForm } from 'src/features/backup/components/NewPassphraseForm';
+import { changePassphrase } from 'src/features/backup/sync/keyOperations';
+
+export function ChangePassphraseScreen(): ReactNode {
+  return (
+    <NewPassphraseForm
+      title="Change passphrase"
+      heading={{
+        icon: KeyRound,
+        title: 'Choose a new one',
+        message:
+          'You don’t need the old one. Your shifts stay, and your other phones keep syncing.',
+      }}
+      warning="Write it down. If you forget it and lose your phone, nobody can recover your backup, not even us."
+      submitLabel="Save new passphrase"
+      successMessage="Passphrase changed"
+      operation={changePassphrase}
+    />
+  );
+}
