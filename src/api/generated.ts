@@ -10,6 +10,9 @@ export const addTagTypes = [
   "Media",
   "ReferenceData",
   "Timebook",
+  "Vessels",
+  "MapFeatures",
+  "ShipPhotos",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -409,6 +412,222 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Timebook"],
       }),
+      listVessels: build.query<ListVesselsApiResponse, ListVesselsApiArg>({
+        query: () => ({ url: `/vessels` }),
+        providesTags: ["Vessels"],
+      }),
+      createVessel: build.mutation<CreateVesselApiResponse, CreateVesselApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vessels`,
+            method: "POST",
+            body: queryArg.vesselInput,
+          }),
+          invalidatesTags: ["Vessels"],
+        },
+      ),
+      listVesselParticulars: build.query<
+        ListVesselParticularsApiResponse,
+        ListVesselParticularsApiArg
+      >({
+        query: () => ({ url: `/vessels/particulars` }),
+        providesTags: ["Vessels"],
+      }),
+      findVesselByName: build.query<
+        FindVesselByNameApiResponse,
+        FindVesselByNameApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessels/by-name`,
+          params: {
+            name: queryArg.name,
+          },
+        }),
+        providesTags: ["Vessels"],
+      }),
+      getVesselProfile: build.query<
+        GetVesselProfileApiResponse,
+        GetVesselProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessels/${encodeURIComponent(String(queryArg.vesselId))}`,
+        }),
+        providesTags: ["Vessels"],
+      }),
+      updateVessel: build.mutation<UpdateVesselApiResponse, UpdateVesselApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vessels/${encodeURIComponent(String(queryArg.vesselId))}`,
+            method: "PUT",
+            body: queryArg.vesselInput,
+          }),
+          invalidatesTags: ["Vessels"],
+        },
+      ),
+      deleteVessel: build.mutation<DeleteVesselApiResponse, DeleteVesselApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/vessels/${encodeURIComponent(String(queryArg.vesselId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Vessels"],
+        },
+      ),
+      getVesselTrack: build.query<
+        GetVesselTrackApiResponse,
+        GetVesselTrackApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessels/${encodeURIComponent(String(queryArg.mmsi))}/track`,
+        }),
+        providesTags: ["Vessels"],
+      }),
+      listVesselCalls: build.query<
+        ListVesselCallsApiResponse,
+        ListVesselCallsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessel-calls`,
+          params: {
+            firstDate: queryArg.firstDate,
+            lastDate: queryArg.lastDate,
+          },
+        }),
+        providesTags: ["Vessels"],
+      }),
+      createVesselCall: build.mutation<
+        CreateVesselCallApiResponse,
+        CreateVesselCallApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessel-calls`,
+          method: "POST",
+          body: queryArg.vesselCallInput,
+        }),
+        invalidatesTags: ["Vessels"],
+      }),
+      uploadShipSchedule: build.mutation<
+        UploadShipScheduleApiResponse,
+        UploadShipScheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessel-calls/table`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["Vessels"],
+      }),
+      updateVesselCall: build.mutation<
+        UpdateVesselCallApiResponse,
+        UpdateVesselCallApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessel-calls/${encodeURIComponent(String(queryArg.callId))}`,
+          method: "PUT",
+          body: queryArg.vesselCallInput,
+        }),
+        invalidatesTags: ["Vessels"],
+      }),
+      deleteVesselCall: build.mutation<
+        DeleteVesselCallApiResponse,
+        DeleteVesselCallApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessel-calls/${encodeURIComponent(String(queryArg.callId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Vessels"],
+      }),
+      listMapFeatures: build.query<
+        ListMapFeaturesApiResponse,
+        ListMapFeaturesApiArg
+      >({
+        query: () => ({ url: `/map-features` }),
+        providesTags: ["MapFeatures"],
+      }),
+      createMapFeature: build.mutation<
+        CreateMapFeatureApiResponse,
+        CreateMapFeatureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/map-features`,
+          method: "POST",
+          body: queryArg.mapFeatureInput,
+        }),
+        invalidatesTags: ["MapFeatures"],
+      }),
+      updateMapFeature: build.mutation<
+        UpdateMapFeatureApiResponse,
+        UpdateMapFeatureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/map-features/${encodeURIComponent(String(queryArg.featureId))}`,
+          method: "PUT",
+          body: queryArg.mapFeatureInput,
+        }),
+        invalidatesTags: ["MapFeatures"],
+      }),
+      deleteMapFeature: build.mutation<
+        DeleteMapFeatureApiResponse,
+        DeleteMapFeatureApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/map-features/${encodeURIComponent(String(queryArg.featureId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["MapFeatures"],
+      }),
+      listShipPhotos: build.query<
+        ListShipPhotosApiResponse,
+        ListShipPhotosApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessels/${encodeURIComponent(String(queryArg.vesselId))}/photos`,
+        }),
+        providesTags: ["ShipPhotos"],
+      }),
+      uploadShipPhoto: build.mutation<
+        UploadShipPhotoApiResponse,
+        UploadShipPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vessels/${encodeURIComponent(String(queryArg.vesselId))}/photos`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["ShipPhotos"],
+      }),
+      listRecentShipPhotos: build.query<
+        ListRecentShipPhotosApiResponse,
+        ListRecentShipPhotosApiArg
+      >({
+        query: () => ({ url: `/ship-photos` }),
+        providesTags: ["ShipPhotos"],
+      }),
+      setShipPhotoVisibility: build.mutation<
+        SetShipPhotoVisibilityApiResponse,
+        SetShipPhotoVisibilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ship-photos/${encodeURIComponent(String(queryArg.photoId))}/visibility`,
+          method: "PUT",
+          body: queryArg.photoVisibility,
+        }),
+        invalidatesTags: ["ShipPhotos"],
+      }),
+      deleteShipPhoto: build.mutation<
+        DeleteShipPhotoApiResponse,
+        DeleteShipPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ship-photos/${encodeURIComponent(String(queryArg.photoId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ShipPhotos"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -611,6 +830,112 @@ export type PushRecordsApiResponse =
   /** status 200 Successful Response */ RecordBatchResult;
 export type PushRecordsApiArg = {
   recordBatch: RecordBatch;
+};
+export type ListVesselsApiResponse =
+  /** status 200 Successful Response */ VesselList;
+export type ListVesselsApiArg = void;
+export type CreateVesselApiResponse =
+  /** status 201 Successful Response */ VesselParticulars;
+export type CreateVesselApiArg = {
+  vesselInput: VesselInput;
+};
+export type ListVesselParticularsApiResponse =
+  /** status 200 Successful Response */ VesselParticulars[];
+export type ListVesselParticularsApiArg = void;
+export type FindVesselByNameApiResponse =
+  /** status 200 Successful Response */ VesselProfile | null;
+export type FindVesselByNameApiArg = {
+  name: string;
+};
+export type GetVesselProfileApiResponse =
+  /** status 200 Successful Response */ VesselProfile;
+export type GetVesselProfileApiArg = {
+  vesselId: string;
+};
+export type UpdateVesselApiResponse =
+  /** status 200 Successful Response */ VesselParticulars;
+export type UpdateVesselApiArg = {
+  vesselId: string;
+  vesselInput: VesselInput;
+};
+export type DeleteVesselApiResponse = unknown;
+export type DeleteVesselApiArg = {
+  vesselId: string;
+};
+export type GetVesselTrackApiResponse =
+  /** status 200 Successful Response */ TrackPoint[];
+export type GetVesselTrackApiArg = {
+  mmsi: string;
+};
+export type ListVesselCallsApiResponse =
+  /** status 200 Successful Response */ VesselCall[];
+export type ListVesselCallsApiArg = {
+  firstDate: string;
+  lastDate: string;
+};
+export type CreateVesselCallApiResponse =
+  /** status 201 Successful Response */ VesselCall;
+export type CreateVesselCallApiArg = {
+  vesselCallInput: VesselCallInput;
+};
+export type UploadShipScheduleApiResponse =
+  /** status 200 Successful Response */ ScheduleUpload;
+export type UploadShipScheduleApiArg = {
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: Blob;
+};
+export type UpdateVesselCallApiResponse =
+  /** status 200 Successful Response */ VesselCall;
+export type UpdateVesselCallApiArg = {
+  callId: string;
+  vesselCallInput: VesselCallInput;
+};
+export type DeleteVesselCallApiResponse = unknown;
+export type DeleteVesselCallApiArg = {
+  callId: string;
+};
+export type ListMapFeaturesApiResponse =
+  /** status 200 Successful Response */ MapFeature[];
+export type ListMapFeaturesApiArg = void;
+export type CreateMapFeatureApiResponse =
+  /** status 201 Successful Response */ MapFeature;
+export type CreateMapFeatureApiArg = {
+  mapFeatureInput: MapFeatureInput;
+};
+export type UpdateMapFeatureApiResponse =
+  /** status 200 Successful Response */ MapFeature;
+export type UpdateMapFeatureApiArg = {
+  featureId: string;
+  mapFeatureInput: MapFeatureInput;
+};
+export type DeleteMapFeatureApiResponse = unknown;
+export type DeleteMapFeatureApiArg = {
+  featureId: string;
+};
+export type ListShipPhotosApiResponse =
+  /** status 200 Successful Response */ ShipPhoto[];
+export type ListShipPhotosApiArg = {
+  vesselId: string;
+};
+export type UploadShipPhotoApiResponse =
+  /** status 201 Successful Response */ ShipPhoto;
+export type UploadShipPhotoApiArg = {
+  vesselId: string;
+  body: Blob;
+};
+export type ListRecentShipPhotosApiResponse =
+  /** status 200 Successful Response */ RecentShipPhoto[];
+export type ListRecentShipPhotosApiArg = void;
+export type SetShipPhotoVisibilityApiResponse =
+  /** status 200 Successful Response */ ShipPhoto;
+export type SetShipPhotoVisibilityApiArg = {
+  photoId: string;
+  photoVisibility: PhotoVisibility;
+};
+export type DeleteShipPhotoApiResponse = unknown;
+export type DeleteShipPhotoApiArg = {
+  photoId: string;
 };
 export type DispatchSession = "Day" | "Night";
 export type BoardKind = "early" | "final";
@@ -982,6 +1307,181 @@ export type RecordBatch = {
   epoch: string;
   records: EncryptedRecord[];
 };
+export type VesselType = "cargo" | "cruise";
+export type VesselStatus = "inbound" | "at_berth" | "outbound" | "scheduled";
+export type Vessel = {
+  id: string;
+  mmsi: string | null;
+  imo: string | null;
+  name: string;
+  type: VesselType;
+  cargo: string | null;
+  status: VesselStatus;
+  /** False if the status rests on the schedule alone. */
+  isConfirmed: boolean;
+  callId: string | null;
+  terminalId: string | null;
+  eta: string | null;
+  /** The ETA is computed from distance and speed. */
+  isEtaEstimated: boolean;
+  /** For an outbound ship, when it left. */
+  etd: string | null;
+  isAtAnchor: boolean;
+  anchorageName: string | null;
+  /** Straight line to the berth. */
+  distanceNauticalMiles: number | null;
+  lat: number | null;
+  lon: number | null;
+  /** Degrees; the course if no heading is sent. */
+  heading: number | null;
+  speedKnots: number | null;
+  positionAt: string | null;
+};
+export type VesselList = {
+  vessels: Vessel[];
+  lastFeedMessageAt: string | null;
+};
+export type VesselParticulars = {
+  name: string;
+  type: VesselType;
+  mmsi: string | null;
+  imo: string | null;
+  cargo: string | null;
+  operator: string | null;
+  flag: string | null;
+  yearBuilt: number | null;
+  lengthMeters: number | null;
+  beamMeters: number | null;
+  lashingNotes: string | null;
+  id: string;
+};
+export type VesselInput = {
+  name: string;
+  type: VesselType;
+  mmsi?: string | null;
+  imo?: string | null;
+  cargo?: string | null;
+  operator?: string | null;
+  flag?: string | null;
+  yearBuilt?: number | null;
+  lengthMeters?: number | null;
+  beamMeters?: number | null;
+  lashingNotes?: string | null;
+};
+export type VesselCall = {
+  id: string;
+  vesselId: string;
+  vesselName: string;
+  vesselType: VesselType;
+  cargo: string | null;
+  terminalId: string | null;
+  arrive: string;
+  depart: string | null;
+  voyage: string | null;
+  isManual: boolean;
+};
+export type VesselProfile = {
+  name: string;
+  type: VesselType;
+  mmsi: string | null;
+  imo: string | null;
+  cargo: string | null;
+  operator: string | null;
+  flag: string | null;
+  yearBuilt: number | null;
+  lengthMeters: number | null;
+  beamMeters: number | null;
+  lashingNotes: string | null;
+  id: string;
+  callSign: string | null;
+  draftMeters: number | null;
+  destination: string | null;
+  /** Null while the ship is not on the radar. */
+  radar: Vessel | null;
+  /** The current call and the next ones. */
+  calls: VesselCall[];
+  lastFeedMessageAt: string | null;
+};
+export type TrackPoint = {
+  ts: string;
+  lat: number;
+  lon: number;
+  /** Knots. */
+  speed: number | null;
+};
+export type VesselCallInput = {
+  /** An unknown name creates the ship. */
+  vesselName: string;
+  /** Null keeps a known ship's type; a new ship is then cargo. */
+  vesselType?: VesselType | null;
+  terminalId?: string | null;
+  arrive: string;
+  depart?: string | null;
+  voyage?: string | null;
+};
+export type CallChange = {
+  action: "added" | "moved" | "cancelled";
+  vesselName: string;
+  terminalId: string | null;
+  arrive: string;
+  depart: string | null;
+  previousArrive: string | null;
+};
+export type ScheduleUpload = {
+  report: UploadReport;
+  addedCount: number;
+  movedCount: number;
+  cancelledCount: number;
+  unchangedCount: number;
+  /** Rows of other harbors, repeats, tugs and ferries. */
+  skippedCount: number;
+  changes: CallChange[];
+};
+export type MapFeatureKind = "berth" | "anchorage" | "hall";
+export type MapFeature = {
+  kind: MapFeatureKind;
+  name: string;
+  lat: number;
+  lon: number;
+  isApproximate: boolean;
+  id: string;
+};
+export type MapFeatureInput = {
+  kind: MapFeatureKind;
+  name: string;
+  lat: number;
+  lon: number;
+  isApproximate?: boolean;
+};
+export type ShipPhoto = {
+  id: string;
+  vesselId: string;
+  /** Relative to the API, and valid for at least a day. */
+  url: string;
+  thumbnailUrl: string;
+  width: number;
+  height: number;
+  createdAt: string;
+  isHidden: boolean;
+  isOwn: boolean;
+};
+export type RecentShipPhoto = {
+  id: string;
+  vesselId: string;
+  /** Relative to the API, and valid for at least a day. */
+  url: string;
+  thumbnailUrl: string;
+  width: number;
+  height: number;
+  createdAt: string;
+  isHidden: boolean;
+  isOwn: boolean;
+  vesselName: string;
+  uploaderEmail: string;
+};
+export type PhotoVisibility = {
+  isHidden: boolean;
+};
 export const {
   useGetLatestBoardQuery,
   useGetBoardByDateQuery,
@@ -1026,4 +1526,26 @@ export const {
   useResetBackupMutation,
   usePullRecordsQuery,
   usePushRecordsMutation,
+  useListVesselsQuery,
+  useCreateVesselMutation,
+  useListVesselParticularsQuery,
+  useFindVesselByNameQuery,
+  useGetVesselProfileQuery,
+  useUpdateVesselMutation,
+  useDeleteVesselMutation,
+  useGetVesselTrackQuery,
+  useListVesselCallsQuery,
+  useCreateVesselCallMutation,
+  useUploadShipScheduleMutation,
+  useUpdateVesselCallMutation,
+  useDeleteVesselCallMutation,
+  useListMapFeaturesQuery,
+  useCreateMapFeatureMutation,
+  useUpdateMapFeatureMutation,
+  useDeleteMapFeatureMutation,
+  useListShipPhotosQuery,
+  useUploadShipPhotoMutation,
+  useListRecentShipPhotosQuery,
+  useSetShipPhotoVisibilityMutation,
+  useDeleteShipPhotoMutation,
 } = injectedRtkApi;

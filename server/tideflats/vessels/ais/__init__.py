@@ -1,0 +1,1 @@
+"""Reads AIS receivers and stores what they hear."""

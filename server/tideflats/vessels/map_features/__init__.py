@@ -1,0 +1,1 @@
+"""Berths, anchorages and halls on the map."""

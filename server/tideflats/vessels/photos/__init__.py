@@ -1,0 +1,1 @@
+"""Members' photos of ships."""

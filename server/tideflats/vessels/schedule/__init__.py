@@ -1,0 +1,1 @@
+"""The editors' upload of the ship schedule."""
