@@ -6,8 +6,13 @@ export const addTagTypes = [
   "AuditLog",
   "Auth",
   "Billing",
+  "Contacts",
+  "Documents",
   "Health",
   "Media",
+  "Notices",
+  "Tides",
+  "Push",
   "ReferenceData",
   "Timebook",
   "Vessels",
@@ -199,6 +204,80 @@ const injectedRtkApi = api
         query: () => ({ url: `/billing/trial`, method: "POST" }),
         invalidatesTags: ["Billing"],
       }),
+      listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+        query: () => ({ url: `/contacts` }),
+        providesTags: ["Contacts"],
+      }),
+      createContact: build.mutation<
+        CreateContactApiResponse,
+        CreateContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts`,
+          method: "POST",
+          body: queryArg.contactInput,
+        }),
+        invalidatesTags: ["Contacts"],
+      }),
+      updateContact: build.mutation<
+        UpdateContactApiResponse,
+        UpdateContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
+          method: "PUT",
+          body: queryArg.contactInput,
+        }),
+        invalidatesTags: ["Contacts"],
+      }),
+      deleteContact: build.mutation<
+        DeleteContactApiResponse,
+        DeleteContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${encodeURIComponent(String(queryArg.contactId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Contacts"],
+      }),
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
+        {
+          query: () => ({ url: `/documents` }),
+          providesTags: ["Documents"],
+        },
+      ),
+      createDocument: build.mutation<
+        CreateDocumentApiResponse,
+        CreateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents`,
+          method: "POST",
+          body: queryArg.documentInput,
+        }),
+        invalidatesTags: ["Documents"],
+      }),
+      updateDocument: build.mutation<
+        UpdateDocumentApiResponse,
+        UpdateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.documentId))}`,
+          method: "PUT",
+          body: queryArg.documentInput,
+        }),
+        invalidatesTags: ["Documents"],
+      }),
+      deleteDocument: build.mutation<
+        DeleteDocumentApiResponse,
+        DeleteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.documentId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Documents"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["Health"],
@@ -216,6 +295,113 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Media"],
+      }),
+      listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+        query: () => ({ url: `/notices/alerts` }),
+        providesTags: ["Notices"],
+      }),
+      listAnnouncements: build.query<
+        ListAnnouncementsApiResponse,
+        ListAnnouncementsApiArg
+      >({
+        query: () => ({ url: `/notices/announcements` }),
+        providesTags: ["Notices"],
+      }),
+      getNotice: build.query<GetNoticeApiResponse, GetNoticeApiArg>({
+        query: (queryArg) => ({
+          url: `/notices/${encodeURIComponent(String(queryArg.noticeId))}`,
+        }),
+        providesTags: ["Notices"],
+      }),
+      updateNotice: build.mutation<UpdateNoticeApiResponse, UpdateNoticeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/notices/${encodeURIComponent(String(queryArg.noticeId))}`,
+            method: "PUT",
+            body: queryArg.noticeInput,
+          }),
+          invalidatesTags: ["Notices"],
+        },
+      ),
+      deleteNotice: build.mutation<DeleteNoticeApiResponse, DeleteNoticeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/notices/${encodeURIComponent(String(queryArg.noticeId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Notices"],
+        },
+      ),
+      listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
+        query: () => ({ url: `/notices` }),
+        providesTags: ["Notices"],
+      }),
+      createNotice: build.mutation<CreateNoticeApiResponse, CreateNoticeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/notices`,
+            method: "POST",
+            body: queryArg.noticeInput,
+            params: {
+              sendPush: queryArg.sendPush,
+              dryRun: queryArg.dryRun,
+            },
+          }),
+          invalidatesTags: ["Notices"],
+        },
+      ),
+      uploadNotices: build.mutation<
+        UploadNoticesApiResponse,
+        UploadNoticesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notices/table`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            sendPush: queryArg.sendPush,
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["Notices"],
+      }),
+      getTideTable: build.query<GetTideTableApiResponse, GetTideTableApiArg>({
+        query: () => ({ url: `/tides` }),
+        providesTags: ["Tides"],
+      }),
+      uploadTideTable: build.mutation<
+        UploadTideTableApiResponse,
+        UploadTideTableApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tides`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            timeZone: queryArg.timeZone,
+            unit: queryArg.unit,
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["Tides"],
+      }),
+      registerPushDevice: build.mutation<
+        RegisterPushDeviceApiResponse,
+        RegisterPushDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/push-registration`,
+          method: "PUT",
+          body: queryArg.pushRegistrationInput,
+        }),
+        invalidatesTags: ["Push"],
+      }),
+      unregisterPushDevice: build.mutation<
+        UnregisterPushDeviceApiResponse,
+        UnregisterPushDeviceApiArg
+      >({
+        query: () => ({ url: `/push-registration`, method: "DELETE" }),
+        invalidatesTags: ["Push"],
       }),
       getReferenceData: build.query<
         GetReferenceDataApiResponse,
@@ -724,6 +910,42 @@ export type GetEntitlementApiArg = void;
 export type StartTrialApiResponse =
   /** status 200 Successful Response */ Entitlement;
 export type StartTrialApiArg = void;
+export type ListContactsApiResponse =
+  /** status 200 Successful Response */ Contact[];
+export type ListContactsApiArg = void;
+export type CreateContactApiResponse =
+  /** status 201 Successful Response */ Contact;
+export type CreateContactApiArg = {
+  contactInput: ContactInput;
+};
+export type UpdateContactApiResponse =
+  /** status 200 Successful Response */ Contact;
+export type UpdateContactApiArg = {
+  contactId: string;
+  contactInput: ContactInput;
+};
+export type DeleteContactApiResponse = unknown;
+export type DeleteContactApiArg = {
+  contactId: string;
+};
+export type ListDocumentsApiResponse =
+  /** status 200 Successful Response */ Document[];
+export type ListDocumentsApiArg = void;
+export type CreateDocumentApiResponse =
+  /** status 201 Successful Response */ Document;
+export type CreateDocumentApiArg = {
+  documentInput: DocumentInput;
+};
+export type UpdateDocumentApiResponse =
+  /** status 200 Successful Response */ Document;
+export type UpdateDocumentApiArg = {
+  documentId: string;
+  documentInput: DocumentInput;
+};
+export type DeleteDocumentApiResponse = unknown;
+export type DeleteDocumentApiArg = {
+  documentId: string;
+};
 export type GetHealthApiResponse =
   /** status 200 Successful Response */ HealthStatus;
 export type GetHealthApiArg = void;
@@ -737,6 +959,65 @@ export type GetMediaFileApiArg = {
   expires: number;
   signature: string;
 };
+export type ListAlertsApiResponse =
+  /** status 200 Successful Response */ Notice[];
+export type ListAlertsApiArg = void;
+export type ListAnnouncementsApiResponse =
+  /** status 200 Successful Response */ Notice[];
+export type ListAnnouncementsApiArg = void;
+export type GetNoticeApiResponse = /** status 200 Successful Response */ Notice;
+export type GetNoticeApiArg = {
+  noticeId: string;
+};
+export type UpdateNoticeApiResponse =
+  /** status 200 Successful Response */ Notice;
+export type UpdateNoticeApiArg = {
+  noticeId: string;
+  noticeInput: NoticeInput;
+};
+export type DeleteNoticeApiResponse = unknown;
+export type DeleteNoticeApiArg = {
+  noticeId: string;
+};
+export type ListNoticesApiResponse =
+  /** status 200 Successful Response */ Notice[];
+export type ListNoticesApiArg = void;
+export type CreateNoticeApiResponse =
+  /** status 201 Successful Response */ Notice;
+export type CreateNoticeApiArg = {
+  /** False publishes without a push. */
+  sendPush?: boolean;
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  noticeInput: NoticeInput;
+};
+export type UploadNoticesApiResponse =
+  /** status 200 Successful Response */ NoticeUpload;
+export type UploadNoticesApiArg = {
+  /** False publishes without a push. */
+  sendPush?: boolean;
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: Blob;
+};
+export type GetTideTableApiResponse =
+  /** status 200 Successful Response */ TideTable;
+export type GetTideTableApiArg = void;
+export type UploadTideTableApiResponse =
+  /** status 200 Successful Response */ TideUpload;
+export type UploadTideTableApiArg = {
+  timeZone?: TideTimeZone;
+  unit?: TideUnit;
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: Blob;
+};
+export type RegisterPushDeviceApiResponse = unknown;
+export type RegisterPushDeviceApiArg = {
+  pushRegistrationInput: PushRegistrationInput;
+};
+export type UnregisterPushDeviceApiResponse = unknown;
+export type UnregisterPushDeviceApiArg = void;
 export type GetReferenceDataApiResponse =
   /** status 200 Successful Response */ ReferenceData;
 export type GetReferenceDataApiArg = void;
@@ -1162,8 +1443,96 @@ export type Entitlement = {
   source: EntitlementSource | null;
   isTrialAvailable: boolean;
 };
+export type Contact = {
+  id: string;
+  committee: string;
+  role: string;
+  name: string | null;
+  phone: string | null;
+  email: string | null;
+  sortOrder: number;
+};
+export type ContactInput = {
+  committee: string;
+  role: string;
+  /** Null for an office. */
+  name?: string | null;
+  phone?: string | null;
+  email?: string | null;
+  /** Lower comes first. A committee is sorted by its lowest. */
+  sortOrder?: number;
+};
+export type DocumentKind = "rule" | "contract" | "safety";
+export type Document = {
+  kind: DocumentKind;
+  title: string;
+  /** Plain text. Each line is a paragraph; one that starts with “# ” is a heading. */
+  body: string;
+  id: string;
+  updatedAt: string;
+};
+export type DocumentInput = {
+  kind: DocumentKind;
+  title: string;
+  /** Plain text. Each line is a paragraph; one that starts with “# ” is a heading. */
+  body: string;
+};
 export type HealthStatus = {
   status: "ok";
+};
+export type NoticeKind =
+  "gate" | "closure" | "hoot" | "low_tide" | "announcement";
+export type Notice = {
+  id: string;
+  kind: NoticeKind;
+  title: string;
+  body: string;
+  terminalId: string | null;
+  validFrom: string | null;
+  validTo: string | null;
+  publishedAt: string;
+  editedAt: string | null;
+};
+export type NoticeInput = {
+  kind: NoticeKind;
+  title: string;
+  /** Plain text. */
+  body?: string;
+  terminalId?: string | null;
+  /** When it takes effect; null is at once. Workers see it from publication. */
+  validFrom?: string | null;
+  /** When it expires; null is until further notice. */
+  validTo?: string | null;
+};
+export type NoticeUpload = {
+  report: UploadReport;
+  /** Empty if the report has errors. */
+  notices: Notice[];
+};
+export type LowTide = {
+  occursAt: string;
+  heightFeet: number;
+};
+export type TideTable = {
+  thresholdFeet: number;
+  lowCount: number;
+  firstLowAt: string | null;
+  lastLowAt: string | null;
+  /** The lows at or under the threshold. */
+  noticeLows: LowTide[];
+};
+export type TideUpload = {
+  report: UploadReport;
+  /** What the file holds. */
+  table: TideTable;
+};
+export type TideTimeZone = "port" | "pacificStandard" | "utc";
+export type TideUnit = "feet" | "meters";
+export type PushPlatform = "ios" | "android";
+export type PushRegistrationInput = {
+  platform: PushPlatform;
+  /** The APNs device token in hexadecimal, or the FCM registration token. */
+  token: string;
 };
 export type Terminal = {
   name: string;
@@ -1503,9 +1872,29 @@ export const {
   useSignOutDeviceMutation,
   useGetEntitlementQuery,
   useStartTrialMutation,
+  useListContactsQuery,
+  useCreateContactMutation,
+  useUpdateContactMutation,
+  useDeleteContactMutation,
+  useListDocumentsQuery,
+  useCreateDocumentMutation,
+  useUpdateDocumentMutation,
+  useDeleteDocumentMutation,
   useGetHealthQuery,
   useGetReadinessQuery,
   useGetMediaFileQuery,
+  useListAlertsQuery,
+  useListAnnouncementsQuery,
+  useGetNoticeQuery,
+  useUpdateNoticeMutation,
+  useDeleteNoticeMutation,
+  useListNoticesQuery,
+  useCreateNoticeMutation,
+  useUploadNoticesMutation,
+  useGetTideTableQuery,
+  useUploadTideTableMutation,
+  useRegisterPushDeviceMutation,
+  useUnregisterPushDeviceMutation,
   useGetReferenceDataQuery,
   useListTerminalsQuery,
   useCreateTerminalMutation,
