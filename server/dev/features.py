@@ -3,7 +3,6 @@
 from fastapi import APIRouter
 
 from dev import (
-    account_deletion,
     accounts,
     archive,
     billing,
@@ -12,7 +11,6 @@ from dev import (
     contacts,
     documents,
     notices,
-    passkeys,
     push,
     spins,
     tapes,
@@ -35,8 +33,6 @@ FEATURE_MODULES = (
     documents,
     contacts,
     community,
-    passkeys,
-    account_deletion,
 )
 
 

@@ -16,7 +16,9 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-secret-known-to-every-clone")
     media_directory: Path = SERVER_DIRECTORY / ".media"
     public_url: str = "http://localhost:8000"
-    cors_origins: list[str] = Field(default=["*"])
+    cors_origins: list[str] = ["*"]
+    passkey_redirect_uris: list[str] = ["tideflats://passkey", "exp://*", "http://localhost:*"]
+    passkey_origins: list[str] = ["http://localhost:*"]
 
     @field_validator("secret_key")
     @classmethod

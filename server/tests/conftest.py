@@ -1,6 +1,7 @@
 """Fixtures on real PostgreSQL. A run migrates one database; each test starts from that state."""
 
 import asyncio
+import secrets
 import socket
 import uuid
 from contextlib import AsyncExitStack
@@ -13,7 +14,13 @@ from hypothesis import settings as hypothesis_settings
 from dev.app import create_dev_services
 from dev.databases import create_temporary_database
 from dev.disposable import serve_in_background
-from dev.processes import LOOPBACK_HOST
+from dev.processes import (
+    LOOPBACK_HOST,
+    build_production_environment,
+    find_free_port,
+    start_api,
+    stop_process,
+)
 from dev.settings import DevSettings
 from tests.support import ApiClient, RecordingSocket
 from tideflats.accounts.models import User
@@ -52,7 +59,11 @@ async def migrated_database():
 def settings(migrated_database, tmp_path):
     database_url, reset_database = migrated_database
     reset_database()
-    return DevSettings(database_url=database_url, media_directory=tmp_path / "media")
+    return DevSettings(
+        database_url=database_url,
+        media_directory=tmp_path / "media",
+        secret_key=secrets.token_hex(32),
+    )
 
 
 @pytest.fixture
@@ -149,11 +160,30 @@ async def connect_socket(live_server):
     """Connects a Socket.IO client with the token of a signed-in client."""
     sockets = []
 
-    async def connect(client, url=live_server, **options):
-        recording_socket = RecordingSocket(**options)
+    async def connect(client, url=live_server):
+        recording_socket = RecordingSocket()
         sockets.append(recording_socket)
         await recording_socket.connect_with_token(url, client.token)
         return recording_socket
 
     yield connect
     await asyncio.gather(*(recording_socket.close() for recording_socket in sockets))
+
+
+@pytest.fixture
+def production_environment(settings):
+    """Environment variables for the `tideflats` command. Nothing listens on its SMTP port."""
+    return build_production_environment(settings, smtp_port=find_free_port())
+
+
+@pytest.fixture
+def start_api_process(production_environment, exit_stack, tmp_path):
+    """Starts a separate production API process on the test's database."""
+
+    async def start():
+        port = find_free_port()
+        api = await start_api(production_environment, tmp_path / f"api-{port}.log", port)
+        exit_stack.push_async_callback(stop_process, api.process)
+        return api
+
+    return start

@@ -21,17 +21,10 @@ class ApiClient(httpx2.AsyncClient):
 
 
 class RecordingSocket:
-    def __init__(self, reconnection=False):
-        self.client = socketio.AsyncClient(
-            reconnection=reconnection, reconnection_delay=0.1, handle_sigint=False
-        )
+    def __init__(self):
+        self.client = socketio.AsyncClient(reconnection=False, handle_sigint=False)
         self.events = asyncio.Queue()
-        self.connect_count = 0
         self.client.on("*", lambda name, payload: self.events.put_nowait((name, payload)))
-        self.client.on("connect", self._count_connection)
-
-    def _count_connection(self):
-        self.connect_count += 1
 
     async def connect_with_token(self, url, token):
         await self.client.connect(

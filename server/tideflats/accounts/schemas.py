@@ -1,3 +1,4 @@
+import re
 import uuid
 from typing import Annotated
 
@@ -23,6 +24,18 @@ EmailAddress = Annotated[
 ]
 
 
+def _check_display_name(name: str) -> str:
+    """Other workers see the name, so it must not carry an identifier."""
+    if "@" in name or re.search("[0-9]{3}", name):
+        raise ValueError("Use a name without an e-mail address or a work number.")
+    return name
+
+
+DisplayName = Annotated[
+    str, Field(min_length=1, max_length=40), AfterValidator(_check_display_name)
+]
+
+
 class Profile(ApiModel):
     id: uuid.UUID
     email: str
@@ -42,7 +55,7 @@ class ProfileUpdate(ApiModel):
     work_number: WorkNumber | None = None
     default_shift: ShiftType = ShiftType.DAY
     is_holiday_pay_enabled: bool = True
-    display_name: Annotated[str, Field(min_length=1, max_length=40)] | None = None
+    display_name: DisplayName | None = None
     muted_push_topics: list[PushTopic] = Field(default=[], max_length=len(PushTopic))
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tideflats.auth.models import Passcode
 from tideflats.core.context import AppContext
-from tideflats.core.errors import InvalidInputError
+from tideflats.core.errors import InvalidInputError, UnavailableError
 from tideflats.core.port_time import get_current_time
 from tideflats.core.rate_limits import RateLimit, enforce_rate_limit, reset_rate_limit
 from tideflats.core.signing import compute_signature, is_same_signature
@@ -36,7 +36,12 @@ async def send_passcode(
     await enforce_rate_limit(context, SEND_LIMIT_PER_EMAIL, email)
     passcode = f"{secrets.randbelow(1_000_000):06}"
     # Sending first holds no connection during SMTP, and a failure keeps the previous code valid.
-    await context.services.mailer.send_passcode(email, passcode)
+    try:
+        await context.services.mailer.send_passcode(email, passcode)
+    except UnavailableError:
+        # Retries during a mail outage must not lock the user out once it ends.
+        await reset_rate_limit(context, SEND_LIMIT_PER_EMAIL, email)
+        raise
     values = {
         "code_hash": _hash_passcode(context, email, passcode),
         "failure_count": 0,

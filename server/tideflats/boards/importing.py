@@ -14,6 +14,7 @@ from tideflats.boards.schemas import (
     JobContent,
     JobInput,
 )
+from tideflats.core.enums import DispatchSession
 from tideflats.core.errors import InvalidInputError
 from tideflats.core.tables import cells
 from tideflats.core.tables.reader import Column, Row
@@ -40,7 +41,7 @@ BOARD_COLUMNS = (
 _SPLIT_START = re.compile(r"([0-9:]{1,5}) ?([ap]\.?m\.?)? ?/ ?([0-9:]{1,5}) ?([ap]\.?m\.?)?", re.I)
 
 
-def parse_start_time(text: str) -> str:
+def parse_start_time(text: str, session: DispatchSession) -> str:
     if match := _SPLIT_START.fullmatch(text):
         first, first_half, second, second_half = match.groups(default="")
         time = cells.parse_time(f"{first}{first_half or second_half}")
@@ -48,6 +49,10 @@ def parse_start_time(text: str) -> str:
             raise ValueError(f"{cells.quote_cell(text)} needs AM or PM after both times.")
     else:
         time = cells.parse_time(text)
+    # "6:00" could be the usual 6 PM start. A leading zero, as in "06:00", proves a 24-hour clock.
+    is_bare_hour = re.fullmatch("[1-9][0-9:./ ]*", text) and 5 <= time.hour <= 11
+    if is_bare_hour and session is DispatchSession.NIGHT:
+        raise ValueError(f"{cells.quote_cell(text)} needs AM or PM on a Night board.")
     return time.strftime("%H:%M")
 
 
@@ -66,12 +71,12 @@ class JobImporter:
             ]
         )
 
-    def import_rows(self, rows: list[Row]) -> list[JobContent]:
+    def import_rows(self, rows: list[Row], session: DispatchSession) -> list[JobContent]:
         if len(rows) > MAX_JOB_COUNT:
             raise InvalidInputError(f"A board holds at most {MAX_JOB_COUNT:,} job lines.")
-        return self._resolve_jobs([(row, self._parse_row(row)) for row in rows])
+        return self._resolve_jobs([(row, self._parse_row(row, session)) for row in rows])
 
-    def _parse_row(self, row: Row) -> JobInput | None:
+    def _parse_row(self, row: Row, session: DispatchSession) -> JobInput | None:
         required = partial(self.report.parse_required, row)
         optional = partial(self.report.parse_optional, row)
         parse_name = partial(cells.parse_text, max_length=MAX_NAME_LENGTH)
@@ -86,7 +91,7 @@ class JobImporter:
             "vessel_name": optional("ship", parse_name),
             "job_code": required("job_code", parse_name),
             "headcount": required("headcount", partial(cells.parse_integer, maximum=MAX_HEADCOUNT)),
-            "start_time": required("start_time", parse_start_time),
+            "start_time": required("start_time", partial(parse_start_time, session=session)),
             "minutes": optional("hours", partial(cells.parse_hours_as_minutes, max_hours=12)),
             "ot_minutes": optional("ot_hours", partial(cells.parse_hours_as_minutes, max_hours=8)),
             "note": note,

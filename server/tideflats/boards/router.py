@@ -115,7 +115,7 @@ async def publish_board_table(
     report = UploadReport.create_for_table(table, is_dry_run=is_dry_run)
     if len(table.sheets) > 1:
         report.add_warning(None, f"All {len(table.sheets)} sheets go on this one board.")
-    jobs = (await create_job_importer(db, report)).import_rows(table.rows)
+    jobs = (await create_job_importer(db, report)).import_rows(table.rows, session)
     identity = BoardIdentity(date=date, session=session, kind=kind)
     publication = await service.publish_board(db, identity, jobs, report, send_push=send_push)
     rows = [BoardTableRow(sheet=row.sheet_name, line=row.line, **row.cells) for row in table.rows]

@@ -37,12 +37,12 @@ class MediaStorage:
             raise ValueError(f"key must match {_KEY_PATTERN.pattern}, got {key!r}")
         return self.directory / key
 
-    def create_signed_url(self, key: str) -> str:
-        """Return a URL, relative to the API, that needs no session and lasts one to two days.
+    def create_signed_url(self, key: str, *, period_seconds: int = SECONDS_PER_DAY) -> str:
+        """Return a URL, relative to the API, that needs no session and lasts 1 to 2 periods.
 
-        The URL is constant within a UTC day, so clients can cache the file.
+        The URL is constant within a period, so clients can cache the file.
         """
-        expires = (int(time.time()) // SECONDS_PER_DAY + 2) * SECONDS_PER_DAY
+        expires = (int(time.time()) // period_seconds + 2) * period_seconds
         return f"/media/{key}?expires={expires}&signature={self._sign_key(key, expires)}"
 
     def is_valid_signature(self, key: str, expires: int, signature: str) -> bool:

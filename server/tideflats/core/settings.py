@@ -27,6 +27,10 @@ class Settings(DatabaseSettings):
     # Origin of the API and the website as clients see it, such as https://tideflats.example.
     public_url: str = Field(pattern=r"^https?://[^/]+$")
     cors_origins: list[str] = []
+    # Shell-style patterns. The passkey page returns only to these URIs.
+    passkey_redirect_uris: list[str] = ["tideflats://passkey"]
+    # Shell-style patterns of origins, besides public_url, whose pages may use passkeys.
+    passkey_origins: list[str] = []
 
     @field_validator("secret_key")
     @classmethod

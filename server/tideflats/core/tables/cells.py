@@ -89,7 +89,8 @@ def parse_work_number(text: str) -> str:
 
 def parse_time(text: str) -> dt.time:
     """Accept 8 AM, 8:00 pm, 0700, 700 and 18:00. Without AM or PM the clock has 24 hours."""
-    if match := _TIME.fullmatch(text):
+    # "0.25" is a spreadsheet's fraction of a day (6 AM), never 00:25.
+    if (match := _TIME.fullmatch(text)) and not text.startswith("0."):
         hour, minute = int(match["hour"]), int(match["minute"] or 0)
         if match["half"] and 1 <= hour <= 12:
             return dt.time(hour % 12 + (12 if match["half"].lower() == "p" else 0), minute)

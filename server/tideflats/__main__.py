@@ -1,0 +1,3 @@
+from tideflats.cli import main
+
+main()
