@@ -73,6 +73,8 @@ module.exports = defineConfig([
     },
     settings: { 'import/resolver': { typescript: true } },
   },
+  // Playwright reads a fixture's dependencies from its destructured first parameter.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['index.ts', 'web/**'], ignores: TEST_FILES, rules: restrictImports([]) },
   ...LAYERS.map((layer, index) => ({
     files: [`src/${layer}/**`],

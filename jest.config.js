@@ -18,6 +18,8 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedOptions = {
+  // A global lookup in Jest's sandbox is slow: Argon2 takes 20 times as long without this.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: { '^src/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };

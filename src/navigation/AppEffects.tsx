@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { api } from 'src/api/generated';
+import { useBackupSync } from 'src/features/backup/useBackupSync';
 import { useRealtime } from 'src/features/realtime/useRealtime';
 import { useRefetchTriggers } from 'src/features/realtime/useRefetchTriggers';
 import { useProfileSync } from 'src/features/profile/useProfileSync';
+import { useRecordsLifecycle } from 'src/features/records/useRecordsLifecycle';
 import { useCachedQuery } from 'src/features/responseCache/useCachedQuery';
 
 import { AccountGate } from './AccountGate';
@@ -24,6 +26,8 @@ export function AppEffects(): ReactNode {
 function SignedInEffects(): null {
   useRealtime();
   useProfileSync();
+  useRecordsLifecycle();
+  useBackupSync();
   useCachedQuery(api.endpoints.getReferenceData, undefined);
   return null;
 }

@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 
 import { Button } from 'src/components/Button';
-import { Card } from 'src/components/Card';
+import { Card, CardList } from 'src/components/Card';
 import { useConfirm } from 'src/components/ConfirmDialog';
 import { Logo } from 'src/components/Logo';
 import { Screen } from 'src/components/Screen';
@@ -15,6 +15,7 @@ import { showErrorToast } from 'src/components/Toast';
 import { selectIsSignedIn } from 'src/features/auth/authSlice';
 import { signOut } from 'src/features/auth/authThunks';
 import { selectWaitingChangeCount } from 'src/features/backup/backupSlice';
+import { BackupSettingsRow } from 'src/features/backup/components/BackupSettingsRow';
 import { ThemeSettings } from 'src/features/preferences/ThemeSettings';
 import { AccountRow } from 'src/features/profile/components/AccountRow';
 import { ProfileSettings } from 'src/features/profile/components/ProfileSettings';
@@ -30,6 +31,13 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <AccountRow />
         <ProfileSettings />
+        {isSignedIn && (
+          <Section title="Timebook">
+            <CardList>
+              <BackupSettingsRow />
+            </CardList>
+          </Section>
+        )}
         <ThemeSettings />
         <AboutSection />
         {isSignedIn && <SignOutButton />}
