@@ -37,6 +37,7 @@ def test_encoding_does_not_change_the_result(encoding):
         "QTY,Agent, Ship: \n4,x,  Señora’s   Pride\n",
         'name, count\n"Señora’s\nPride", "4",,\n',
         "name,count\nSeñora’s Pride,4\nname,count\n",
+        "name,count\nSeñora’s Pride,4\nTotal,4\n",
     ],
 )
 def test_layout_does_not_change_the_result(text):

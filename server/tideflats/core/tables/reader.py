@@ -3,6 +3,7 @@
 import asyncio
 import csv
 import io
+import re
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
@@ -20,6 +21,7 @@ HEADER_SEARCH_ROW_COUNT = 30
 MAX_RECORD_COUNT = MAX_ROW_COUNT + 1_000
 
 DELIMITERS = ",\t;|"
+_TOTAL_ROW = re.compile(r"(grand |sub)?totals?:?\s[\s0-9.,:$]+", re.IGNORECASE)
 ZIP_SIGNATURE = b"PK\x03\x04"
 LEGACY_WORKBOOK_SIGNATURE = b"\xd0\xcf\x11\xe0"
 
@@ -161,7 +163,8 @@ def _build_sheet(
 
     rows = []
     for line, cells in records[header_index + 1 :]:
-        if cells == header_cells:  # Printed reports repeat the header on each page.
+        # Printed reports repeat the header on each page, and end with a total.
+        if cells == header_cells or _TOTAL_ROW.fullmatch(" ".join(cells).strip()):
             continue
         if name is None and any(cell.strip() for cell in cells[len(header_cells) :]):
             raise InvalidInputError(
