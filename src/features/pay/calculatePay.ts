@@ -1,9 +1,9 @@
+import type { JobRate } from 'src/api/generated';
 import type { ShiftType } from 'src/features/records/types';
 import { MINUTES_PER_HOUR } from 'src/utils/hours';
 import { getWeekday, type PlainDate } from 'src/utils/plainDate';
 
 import type { PayTables } from './payTables';
-import type { JobRate } from './types';
 
 const ONE_IN_MILLIONTHS = 1_000_000;
 

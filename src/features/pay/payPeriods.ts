@@ -1,3 +1,4 @@
+import type { PayPeriod } from 'src/api/generated';
 import {
   addDays,
   formatMonthDay,
@@ -7,7 +8,6 @@ import {
 } from 'src/utils/plainDate';
 
 import type { PayTables } from './payTables';
-import type { PayPeriod } from './types';
 
 /**
  * The pay period that contains `date`: Saturday to Friday, paid on the next Friday.

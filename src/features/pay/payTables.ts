@@ -1,7 +1,13 @@
+import type {
+  Holiday,
+  JobCode,
+  PayPeriod,
+  ReferenceData,
+  Premium,
+  Terminal,
+} from 'src/api/generated';
 import type { ShiftType } from 'src/features/records/types';
 import type { PlainDate } from 'src/utils/plainDate';
-
-import type { Holiday, JobCode, PayPeriod, PayReferenceData, Premium, Terminal } from './types';
 
 /** The reference data, indexed for lookups in loops over the whole timebook. */
 export interface PayTables {
@@ -12,7 +18,7 @@ export interface PayTables {
   payPeriods: readonly PayPeriod[];
 }
 
-export function createPayTables(referenceData: PayReferenceData): PayTables {
+export function createPayTables(referenceData: ReferenceData): PayTables {
   const premiums: PayTables['premiums'] = { weekday: {}, weekendOrHoliday: {} };
   for (const premium of referenceData.premiums) {
     premiums[premium.dayType][premium.shiftType] = premium;

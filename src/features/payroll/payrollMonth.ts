@@ -1,7 +1,7 @@
+import type { Holiday, PayPeriod } from 'src/api/generated';
 import { calculatePay } from 'src/features/pay/calculatePay';
 import { type DateRange, getPayPeriod } from 'src/features/pay/payPeriods';
 import type { PayTables } from 'src/features/pay/payTables';
-import type { Holiday, PayPeriod } from 'src/features/pay/types';
 import type { PayStub } from 'src/features/records/types';
 import {
   filterByDateRange,

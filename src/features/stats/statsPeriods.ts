@@ -36,3 +36,12 @@ export function formatCalendarPeriod(unit: CalendarUnit, start: PlainDate): stri
   const year = start.slice(0, 4);
   return unit === 'year' ? year : `Q${getMonthIndex(start) / 3 + 1} ${year}`;
 }
+
+export type StatsPeriod =
+  { unit: CalendarUnit; offset: number } | { unit: 'custom'; range: DateRange };
+
+export function getPeriodRange(period: StatsPeriod, today: PlainDate): DateRange {
+  return period.unit === 'custom'
+    ? period.range
+    : getCalendarRange(period.unit, period.offset, today);
+}

@@ -1,6 +1,6 @@
+import type { PayPeriod } from 'src/api/generated';
 import { getPayPeriod } from 'src/features/pay/payPeriods';
 import type { PayTables } from 'src/features/pay/payTables';
-import type { PayPeriod } from 'src/features/pay/types';
 
 import { type PricedShift, type ShiftTotals, sumShifts } from './pricedShifts';
 

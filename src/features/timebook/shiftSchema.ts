@@ -97,7 +97,7 @@ export function createShiftSchema({ tables, today, existingKeys }: ShiftSchemaOp
       z.refine((date) => date <= maxDate, 'The date can’t be later than tomorrow.'),
       z.refine((date) => date >= MIN_SHIFT_DATE, 'The date can’t be before 1950.'),
     ),
-    shiftType: z.pipe(z.string(), z.enum(SHIFT_TYPES, 'The shift must be Day, Night or Hoot.')),
+    shiftType: z.enum(SHIFT_TYPES, 'The shift must be Day, Night or Hoot.'),
     jobCode: z.string().check(
       z.refine((code) => tables.jobCodesByCode.has(code), {
         error: ({ input }) =>
