@@ -3,11 +3,15 @@ import Constants from 'expo-constants';
 import { createPhoneServices } from 'src/services/phoneServices';
 import type { Services } from 'src/services/services';
 
+import { createFakeBilling } from './fakeBilling';
 import { API_PORT } from './ports';
 
 export function createDevPhoneServices(): Services {
   // The API runs on the computer from which the phone loaded this bundle.
   const hostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
   const services = createPhoneServices({ apiUrl: `http://${hostname}:${API_PORT}` });
-  return { ...services };
+  return {
+    ...services,
+    billing: createFakeBilling(services.httpClient),
+  };
 }

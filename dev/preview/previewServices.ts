@@ -3,7 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createPortableServices } from 'src/services/portableServices';
 import type { Services } from 'src/services/services';
 
+import { createFakeBilling } from '../fakeBilling';
 import { API_PORT, API_URL_STORAGE_KEY } from '../ports';
+import { browserFileExchange } from './browserFileExchange';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
 
 /** The app's services, with stand-ins for the ones that cannot run in a browser. */
@@ -17,6 +19,8 @@ export function createPreviewServices(): Services {
     deviceName: 'Browser preview',
     network: browserNetworkMonitor,
     secureStorage: AsyncStorage,
+    files: browserFileExchange,
+    billing: createFakeBilling(services.httpClient),
     crashReporter: { captureException: console.error },
   };
 }

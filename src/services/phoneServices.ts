@@ -1,5 +1,7 @@
 import { startCrashReporter } from './adapters/crashReporter';
+import { fileExchange } from './adapters/fileExchange';
 import { secureStorage } from './adapters/secureStorage';
+import { createServerBilling } from './billing';
 import { createPortableServices } from './portableServices';
 import type { Services } from './services';
 
@@ -9,9 +11,13 @@ export interface PhoneSettings {
 }
 
 export function createPhoneServices({ apiUrl, sentryDsn }: PhoneSettings): Services {
+  const services = createPortableServices(apiUrl);
+
   return {
-    ...createPortableServices(apiUrl),
+    ...services,
     secureStorage,
+    files: fileExchange,
+    billing: createServerBilling(services.httpClient),
     crashReporter: startCrashReporter(sentryDsn),
   };
 }

@@ -1,4 +1,6 @@
+import type { Billing } from './billing';
 import type { DatabaseProvider } from './database';
+import type { FileExchange } from './fileExchange';
 import type { HttpClient } from './httpClient';
 import type { ConnectRealtime } from './realtime';
 
@@ -30,6 +32,8 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   databases: DatabaseProvider;
+  billing: Billing;
+  files: FileExchange;
   crashReporter: CrashReporter;
   getRandomBytes(byteCount: number): Uint8Array;
   /** Names this phone in the list of signed-in devices. */

@@ -2,11 +2,13 @@ import { randomBytes } from 'node:crypto';
 
 import { type AxiosAdapter, AxiosError } from 'axios';
 
+import { createServerBilling } from 'src/services/billing';
 import { createHttpClient } from 'src/services/httpClient';
 import type { RealtimeHandlers } from 'src/services/realtime';
 import type { KeyValueStorage, Services } from 'src/services/services';
 
 import { createInMemoryDatabases } from './inMemoryDatabases';
+import { createTestFiles } from './testFiles';
 
 export function createInMemoryStorage(): KeyValueStorage {
   const entries = new Map<string, string>();
@@ -69,6 +71,7 @@ export function createTestPhone(
     throw new AxiosError('', '', config, null, { ...response, status: data.status });
   };
 
+  const httpClient = createHttpClient('http://localhost', adapter);
   const phone: TestPhone = {
     responses,
     requests: [],
@@ -77,7 +80,7 @@ export function createTestPhone(
       networkListeners.forEach((listener) => listener(isOnline));
     },
     services: {
-      httpClient: createHttpClient('http://localhost', adapter),
+      httpClient,
       connectRealtime(_baseUrl, _token, handlers) {
         phone.socket = handlers;
         return () => {
@@ -98,6 +101,8 @@ export function createTestPhone(
       crashReporter: { captureException: jest.fn() },
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
       deviceName: 'Test phone',
+      files: createTestFiles(),
+      billing: createServerBilling(httpClient),
       ...overrides,
     },
   };
