@@ -6,7 +6,11 @@ export function isConfirmationWord(typedText: string, word: string): boolean {
   return typedText.trim().toUpperCase() === word;
 }
 
-export function createNewPassphraseSchema(confirmationWord?: string) {
+type NewPassphraseFields = Record<'passphrase' | 'repeatedPassphrase' | 'confirmation', string>;
+
+export function createNewPassphraseSchema(
+  confirmationWord?: string,
+): z.ZodMiniType<NewPassphraseFields, NewPassphraseFields> {
   return z
     .object({
       passphrase: z

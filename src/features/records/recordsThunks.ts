@@ -24,6 +24,9 @@ import type { PayStub, Shift } from './types';
 
 export const UNDO_TIMEOUT_MS = 8_000;
 
+/** Resolves once the change is committed and in the store. Rejects with `RecordsStorageError`. */
+type RecordsEdit = AppThunk<Promise<RecordsChange>>;
+
 /** Copies the account's database into the store. A failure sets the load status. */
 export function loadRecords(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { databases, crashReporter }) => {
@@ -45,10 +48,7 @@ export function loadRecords(): AppThunk<Promise<void>> {
   };
 }
 
-/** Commits `edit`, then applies its change to the store. Rejects with `RecordsStorageError`. */
-function editRecords(
-  edit: (transaction: SqlExecutor) => Promise<RecordsChange>,
-): AppThunk<Promise<RecordsChange>> {
+function editRecords(edit: (transaction: SqlExecutor) => Promise<RecordsChange>): RecordsEdit {
   return async (dispatch, getState, { databases, crashReporter }) => {
     const { userId } = getState().auth;
     if (!userId) throw new RecordsStorageError('Sign in again to change your timebook.');
@@ -71,25 +71,28 @@ function editRecords(
   };
 }
 
-export function saveShifts(shifts: readonly Shift[], onProgress?: (fraction: number) => void) {
+export function saveShifts(
+  shifts: readonly Shift[],
+  onProgress?: (fraction: number) => void,
+): RecordsEdit {
   return editRecords(async (transaction) => {
     await writeRecords(transaction, 'shift', shifts, onProgress);
     return { shifts };
   });
 }
 
-export function saveShift(shift: Shift) {
+export function saveShift(shift: Shift): RecordsEdit {
   return saveShifts([shift]);
 }
 
-export function savePayStub(payStub: PayStub) {
+export function savePayStub(payStub: PayStub): RecordsEdit {
   return editRecords(async (transaction) => {
     await writeRecords(transaction, 'payStub', [payStub]);
     return { payStubs: [payStub] };
   });
 }
 
-export function deletePayStub(id: string) {
+export function deletePayStub(id: string): RecordsEdit {
   return editRecords(async (transaction) => {
     await writeTombstones(transaction, [id]);
     return { removedIds: [id] };
@@ -97,7 +100,7 @@ export function deletePayStub(id: string) {
 }
 
 /** Hides the shift. `useRecordsLifecycle` makes it a tombstone after `UNDO_TIMEOUT_MS`. */
-export function deleteShift(id: string) {
+export function deleteShift(id: string): RecordsEdit {
   return editRecords(async (transaction) => {
     await markDeletionPending(transaction, id);
     return { removedIds: [id] };
@@ -117,14 +120,14 @@ export function undoDeleteShift(id: string): AppThunk<Promise<boolean>> {
   };
 }
 
-export function commitDeletions(ids: readonly string[]) {
+export function commitDeletions(ids: readonly string[]): RecordsEdit {
   return editRecords(async (transaction) => {
     await commitPendingDeletions(transaction, ids);
     return {};
   });
 }
 
-export function resolveDuplicateShifts(duplicates: readonly Shift[], chosen: Shift) {
+export function resolveDuplicateShifts(duplicates: readonly Shift[], chosen: Shift): RecordsEdit {
   const ids = duplicates.map(({ id }) => id);
   return editRecords(async (transaction) => {
     await mergeDuplicates(transaction, 'shift', ids, chosen);
