@@ -1,0 +1,2 @@
+<!doctype html>
+<title>Returning to the preview</title>
