@@ -3,6 +3,8 @@ export const addTagTypes = [
   "Boards",
   "Profile",
   "Editors",
+  "Archive",
+  "Summary",
   "AuditLog",
   "Auth",
   "Billing",
@@ -14,6 +16,11 @@ export const addTagTypes = [
   "Tides",
   "Push",
   "ReferenceData",
+  "Spins",
+  "LiftList",
+  "ClerkEarnings",
+  "WatchList",
+  "Tapes",
   "Timebook",
   "Vessels",
   "MapFeatures",
@@ -141,6 +148,76 @@ const injectedRtkApi = api
           invalidatesTags: ["Editors"],
         },
       ),
+      searchArchive: build.query<SearchArchiveApiResponse, SearchArchiveApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/archive`,
+            params: {
+              text: queryArg.text,
+              jobCode: queryArg.jobCode,
+              type: queryArg["type"],
+              startDate: queryArg.startDate,
+              endDate: queryArg.endDate,
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ["Archive"],
+        },
+      ),
+      getDispatchSummary: build.query<
+        GetDispatchSummaryApiResponse,
+        GetDispatchSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dispatch-summary`,
+          params: {
+            date: queryArg.date,
+            session: queryArg.session,
+          },
+        }),
+        providesTags: ["Summary"],
+      }),
+      listPickTimes: build.query<ListPickTimesApiResponse, ListPickTimesApiArg>(
+        {
+          query: () => ({ url: `/pick-times` }),
+          providesTags: ["Summary"],
+        },
+      ),
+      savePickTimes: build.mutation<
+        SavePickTimesApiResponse,
+        SavePickTimesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pick-times`,
+          method: "PUT",
+          body: queryArg.dispatchPickTimesInput,
+        }),
+        invalidatesTags: ["Summary"],
+      }),
+      uploadPickTimes: build.mutation<
+        UploadPickTimesApiResponse,
+        UploadPickTimesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pick-times/table`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["Summary"],
+      }),
+      deletePickTimes: build.mutation<
+        DeletePickTimesApiResponse,
+        DeletePickTimesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pick-times/${encodeURIComponent(String(queryArg.date))}/${encodeURIComponent(String(queryArg.session))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Summary"],
+      }),
       listAuditEntries: build.query<
         ListAuditEntriesApiResponse,
         ListAuditEntriesApiArg
@@ -546,6 +623,198 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["ReferenceData"],
       }),
+      getMySpins: build.query<GetMySpinsApiResponse, GetMySpinsApiArg>({
+        query: () => ({ url: `/spins/mine` }),
+        providesTags: ["Spins"],
+      }),
+      listSpinSheets: build.query<
+        ListSpinSheetsApiResponse,
+        ListSpinSheetsApiArg
+      >({
+        query: () => ({ url: `/spin-sheets` }),
+        providesTags: ["Spins"],
+      }),
+      uploadSpinSheets: build.mutation<
+        UploadSpinSheetsApiResponse,
+        UploadSpinSheetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/spin-sheets`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            weekStart: queryArg.weekStart,
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["Spins"],
+      }),
+      deleteSpinSheet: build.mutation<
+        DeleteSpinSheetApiResponse,
+        DeleteSpinSheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/spin-sheets/${encodeURIComponent(String(queryArg.weekStart))}/${encodeURIComponent(String(queryArg.spinList))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Spins"],
+      }),
+      searchLiftList: build.mutation<
+        SearchLiftListApiResponse,
+        SearchLiftListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/lift-list/search`,
+          method: "POST",
+          body: queryArg.liftListSearch,
+        }),
+        invalidatesTags: ["LiftList"],
+      }),
+      getLiftListStatus: build.query<
+        GetLiftListStatusApiResponse,
+        GetLiftListStatusApiArg
+      >({
+        query: () => ({ url: `/lift-list/status` }),
+        providesTags: ["LiftList"],
+      }),
+      uploadLiftList: build.mutation<
+        UploadLiftListApiResponse,
+        UploadLiftListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/lift-list`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["LiftList"],
+      }),
+      searchClerkEarnings: build.mutation<
+        SearchClerkEarningsApiResponse,
+        SearchClerkEarningsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clerk-earnings/search`,
+          method: "POST",
+          body: queryArg.clerkSearch,
+        }),
+        invalidatesTags: ["ClerkEarnings"],
+      }),
+      listClerkPeriods: build.query<
+        ListClerkPeriodsApiResponse,
+        ListClerkPeriodsApiArg
+      >({
+        query: () => ({ url: `/clerk-earnings/periods` }),
+        providesTags: ["ClerkEarnings"],
+      }),
+      uploadClerkEarnings: build.mutation<
+        UploadClerkEarningsApiResponse,
+        UploadClerkEarningsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clerk-earnings`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["ClerkEarnings"],
+      }),
+      deleteClerkPeriod: build.mutation<
+        DeleteClerkPeriodApiResponse,
+        DeleteClerkPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clerk-earnings/periods/${encodeURIComponent(String(queryArg.periodStart))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ClerkEarnings"],
+      }),
+      getWatchList: build.query<GetWatchListApiResponse, GetWatchListApiArg>({
+        query: () => ({ url: `/watch-list` }),
+        providesTags: ["WatchList"],
+      }),
+      addWatchItem: build.mutation<AddWatchItemApiResponse, AddWatchItemApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/watch-list`,
+            method: "POST",
+            body: queryArg.watchItemInput,
+          }),
+          invalidatesTags: ["WatchList"],
+        },
+      ),
+      reorderWatchList: build.mutation<
+        ReorderWatchListApiResponse,
+        ReorderWatchListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watch-list/order`,
+          method: "PUT",
+          body: queryArg.watchListOrder,
+        }),
+        invalidatesTags: ["WatchList"],
+      }),
+      renameWatchItem: build.mutation<
+        RenameWatchItemApiResponse,
+        RenameWatchItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watch-list/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: "PATCH",
+          body: queryArg.watchItemUpdate,
+        }),
+        invalidatesTags: ["WatchList"],
+      }),
+      deleteWatchItem: build.mutation<
+        DeleteWatchItemApiResponse,
+        DeleteWatchItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/watch-list/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["WatchList"],
+      }),
+      listTapes: build.query<ListTapesApiResponse, ListTapesApiArg>({
+        query: (queryArg) => ({
+          url: `/tapes`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Tapes"],
+      }),
+      uploadTape: build.mutation<UploadTapeApiResponse, UploadTapeApiArg>({
+        query: (queryArg) => ({
+          url: `/tapes`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            date: queryArg.date,
+            session: queryArg.session,
+            kind: queryArg.kind,
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["Tapes"],
+      }),
+      getTape: build.query<GetTapeApiResponse, GetTapeApiArg>({
+        query: (queryArg) => ({
+          url: `/tapes/${encodeURIComponent(String(queryArg.tapeId))}`,
+        }),
+        providesTags: ["Tapes"],
+      }),
+      deleteTape: build.mutation<DeleteTapeApiResponse, DeleteTapeApiArg>({
+        query: (queryArg) => ({
+          url: `/tapes/${encodeURIComponent(String(queryArg.tapeId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Tapes"],
+      }),
       getBackup: build.query<GetBackupApiResponse, GetBackupApiArg>({
         query: () => ({ url: `/timebook/backup` }),
         providesTags: ["Timebook"],
@@ -881,6 +1150,43 @@ export type RemoveEditorApiResponse = unknown;
 export type RemoveEditorApiArg = {
   userId: string;
 };
+export type SearchArchiveApiResponse =
+  /** status 200 Successful Response */ ArchivePage;
+export type SearchArchiveApiArg = {
+  /** Ship, job or spoken words. */
+  text?: string;
+  jobCode?: string | null;
+  type?: ArchiveItemType | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  cursor?: string | null;
+};
+export type GetDispatchSummaryApiResponse =
+  /** status 200 Successful Response */ DispatchSummary;
+export type GetDispatchSummaryApiArg = {
+  date: string;
+  session: DispatchSession;
+};
+export type ListPickTimesApiResponse =
+  /** status 200 Successful Response */ DispatchPickTimes[];
+export type ListPickTimesApiArg = void;
+export type SavePickTimesApiResponse =
+  /** status 200 Successful Response */ DispatchPickTimes;
+export type SavePickTimesApiArg = {
+  dispatchPickTimesInput: DispatchPickTimes2;
+};
+export type UploadPickTimesApiResponse =
+  /** status 200 Successful Response */ PickTimesUpload;
+export type UploadPickTimesApiArg = {
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: Blob;
+};
+export type DeletePickTimesApiResponse = unknown;
+export type DeletePickTimesApiArg = {
+  date: string;
+  session: DispatchSession;
+};
 export type ListAuditEntriesApiResponse =
   /** status 200 Successful Response */ AuditPage;
 export type ListAuditEntriesApiArg = {
@@ -1084,6 +1390,106 @@ export type DeletePayPeriodApiArg = {
 export type ReplaceDispatchScheduleApiResponse = unknown;
 export type ReplaceDispatchScheduleApiArg = {
   dispatchSchedule: DispatchSchedule;
+};
+export type GetMySpinsApiResponse =
+  /** status 200 Successful Response */ WorkerSpins | null;
+export type GetMySpinsApiArg = void;
+export type ListSpinSheetsApiResponse =
+  /** status 200 Successful Response */ SpinSheet[];
+export type ListSpinSheetsApiArg = void;
+export type UploadSpinSheetsApiResponse =
+  /** status 200 Successful Response */ SpinUpload;
+export type UploadSpinSheetsApiArg = {
+  /** A Saturday. By default, the one in the title. */
+  weekStart?: string | null;
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: Blob;
+};
+export type DeleteSpinSheetApiResponse = unknown;
+export type DeleteSpinSheetApiArg = {
+  weekStart: string;
+  spinList: SpinList;
+};
+export type SearchLiftListApiResponse =
+  /** status 200 Successful Response */ LiftListMatches;
+export type SearchLiftListApiArg = {
+  liftListSearch: LiftListSearch;
+};
+export type GetLiftListStatusApiResponse =
+  /** status 200 Successful Response */ LiftListStatus;
+export type GetLiftListStatusApiArg = void;
+export type UploadLiftListApiResponse =
+  /** status 200 Successful Response */ LiftListUpload;
+export type UploadLiftListApiArg = {
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: Blob;
+};
+export type SearchClerkEarningsApiResponse =
+  /** status 200 Successful Response */ ClerkEarnings;
+export type SearchClerkEarningsApiArg = {
+  clerkSearch: ClerkSearch;
+};
+export type ListClerkPeriodsApiResponse =
+  /** status 200 Successful Response */ ClerkPeriod[];
+export type ListClerkPeriodsApiArg = void;
+export type UploadClerkEarningsApiResponse =
+  /** status 200 Successful Response */ ClerkEarningsUpload;
+export type UploadClerkEarningsApiArg = {
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: Blob;
+};
+export type DeleteClerkPeriodApiResponse = unknown;
+export type DeleteClerkPeriodApiArg = {
+  periodStart: string;
+};
+export type GetWatchListApiResponse =
+  /** status 200 Successful Response */ WatchItem[];
+export type GetWatchListApiArg = void;
+export type AddWatchItemApiResponse = unknown;
+export type AddWatchItemApiArg = {
+  watchItemInput: WatchItemInput;
+};
+export type ReorderWatchListApiResponse = unknown;
+export type ReorderWatchListApiArg = {
+  watchListOrder: WatchListOrder;
+};
+export type RenameWatchItemApiResponse = unknown;
+export type RenameWatchItemApiArg = {
+  itemId: string;
+  watchItemUpdate: WatchItemUpdate;
+};
+export type DeleteWatchItemApiResponse = unknown;
+export type DeleteWatchItemApiArg = {
+  itemId: string;
+};
+export type ListTapesApiResponse =
+  /** status 200 Successful Response */ TapePage;
+export type ListTapesApiArg = {
+  cursor?: string | null;
+};
+export type UploadTapeApiResponse =
+  /** status 200 Successful Response */ TapeUpload;
+export type UploadTapeApiArg = {
+  date: string;
+  session: DispatchSession;
+  kind: BoardKind;
+  /** Validate and preview; write nothing. */
+  dryRun?: boolean;
+  body: {
+    audio?: Blob;
+    transcript?: Blob;
+  };
+};
+export type GetTapeApiResponse = /** status 200 Successful Response */ Tape;
+export type GetTapeApiArg = {
+  tapeId: string;
+};
+export type DeleteTapeApiResponse = unknown;
+export type DeleteTapeApiArg = {
+  tapeId: string;
 };
 export type GetBackupApiResponse =
   /** status 200 Successful Response */ BackupOverview;
@@ -1401,6 +1807,83 @@ export type Editor = {
 export type EditorGrant = {
   email: string;
 };
+export type ArchiveItemType = "board" | "tape";
+export type TextSegment = {
+  text: string;
+  isMatch: boolean;
+};
+export type Excerpt = {
+  segments: TextSegment[];
+  headcount: number | null;
+  startMs: number | null;
+};
+export type ArchiveItem = {
+  type: ArchiveItemType;
+  /** Of the board or the tape. */
+  id: string;
+  date: string;
+  session: DispatchSession;
+  kind: BoardKind;
+  headcount: number | null;
+  durationMs: number | null;
+  /** The best matches; without a search, the ships or the first line. */
+  excerpts: Excerpt[];
+};
+export type ArchivePage = {
+  items: ArchiveItem[];
+  nextCursor: string | null;
+};
+export type TerminalTotal = {
+  terminalId: string;
+  headcount: number;
+};
+export type ShipTotal = {
+  name: string;
+  terminalIds: string[];
+  headcount: number;
+};
+export type BoardTotals = {
+  id: string;
+  kind: BoardKind;
+  publishedAt: string;
+  headcount: number;
+  earlyHeadcount: number | null;
+  /** Largest first. */
+  terminals: TerminalTotal[];
+  /** Largest first. */
+  ships: ShipTotal[];
+};
+export type PickTimes = {
+  aList: string | null;
+  bList: string | null;
+  cList: string | null;
+};
+export type DispatchSummary = {
+  date: string;
+  session: DispatchSession;
+  /** Of the final board, or else the early one. */
+  board: BoardTotals | null;
+  pickTimes: PickTimes;
+};
+export type DispatchPickTimes = {
+  aList: string | null;
+  bList: string | null;
+  cList: string | null;
+  date: string;
+  session: DispatchSession;
+};
+export type DispatchPickTimes2 = {
+  aList?: string | null;
+  bList?: string | null;
+  cList?: string | null;
+  date: string;
+  session: DispatchSession;
+};
+export type PickTimesUpload = {
+  report: UploadReport;
+  dispatchCount: number;
+  firstRows: DispatchPickTimes[];
+};
 export type AuditEntry = {
   id: number;
   createdAt: string;
@@ -1617,6 +2100,157 @@ export type RateIncrease = {
 };
 export type DispatchSchedule = {
   times: DispatchTime[];
+};
+export type SpinStatus = "ranked" | "blank" | "notOnSheet" | "notPosted";
+export type SpinList = "A" | "B" | "C";
+export type Spin = {
+  spinList: SpinList;
+  position: number;
+};
+export type SpinDay = {
+  date: string;
+  /** `blank`: on the sheet, with an empty cell that day. */
+  status: SpinStatus;
+  /** Empty unless the status is `ranked`. */
+  spins: Spin[];
+  postedLists: SpinList[];
+};
+export type WorkerSpins = {
+  workNumber: string;
+  /** From the sheet, if it has names. */
+  name: string | null;
+  /** Today, in port time, and the next 13 days. */
+  days: SpinDay[];
+};
+export type SpinSheet = {
+  weekStart: string;
+  spinList: SpinList;
+  workerCount: number;
+  uploadedAt: string;
+};
+export type SpinRow = {
+  workNumber: string;
+  name: string | null;
+  /** Saturday to Friday. */
+  positions: (number | null)[];
+};
+export type SpinSheetPreview = {
+  weekStart: string;
+  spinList: SpinList;
+  workerCount: number;
+  replacedWorkerCount: number;
+  firstRows: SpinRow[];
+};
+export type SpinUpload = {
+  report: UploadReport;
+  sheets: SpinSheetPreview[];
+};
+export type LiftEntry = {
+  workNumber: string;
+  lastName: string;
+  workerClass: WorkerClass;
+  status: string;
+};
+export type LiftListMatches = {
+  entries: LiftEntry[];
+  hasMore: boolean;
+  /** Null if no lift list is posted. */
+  updatedAt: string | null;
+};
+export type LiftListSearch = {
+  /** A work number or a last name. */
+  query: string;
+};
+export type LiftListStatus = {
+  entryCount: number;
+  updatedAt: string | null;
+};
+export type LiftListUpload = {
+  report: UploadReport;
+  entryCount: number;
+  replacedEntryCount: number;
+  firstRows: LiftEntry[];
+};
+export type ClerkEarning = {
+  workNumber: string;
+  periodStart: string;
+  minutes: number;
+  earningsCents: number;
+};
+export type ClerkEarnings = {
+  workNumber: string;
+  /** Newest first. */
+  periods: ClerkEarning[];
+  /** False if no clerk has earnings posted. */
+  isPosted: boolean;
+};
+export type ClerkSearch = {
+  workNumber: string;
+};
+export type ClerkPeriod = {
+  periodStart: string;
+  clerkCount: number;
+};
+export type ClerkEarningsUpload = {
+  report: UploadReport;
+  periods: ClerkPeriod[];
+  replacedRowCount: number;
+  firstRows: ClerkEarning[];
+};
+export type WatchItem = {
+  workNumber: string;
+  /** From the sheet, if it has names. */
+  name: string | null;
+  /** Today, in port time, and the next 13 days. */
+  days: SpinDay[];
+  id: string;
+  label: string;
+};
+export type WatchItemInput = {
+  workNumber: string;
+  label: string;
+};
+export type WatchListOrder = {
+  ids: string[];
+};
+export type WatchItemUpdate = {
+  label: string;
+};
+export type TapeSummary = {
+  id: string;
+  date: string;
+  session: DispatchSession;
+  kind: BoardKind;
+  publishedAt: string;
+  durationMs: number;
+};
+export type TapePage = {
+  items: TapeSummary[];
+  nextCursor: string | null;
+};
+export type Cue = {
+  startMs: number;
+  text: string;
+};
+export type TapeUpload = {
+  report: UploadReport;
+  /** Null for a dry run. */
+  tapeId: string | null;
+  durationMs: number;
+  cues: Cue[];
+  replacesTape: boolean;
+};
+export type Tape = {
+  id: string;
+  date: string;
+  session: DispatchSession;
+  kind: BoardKind;
+  publishedAt: string;
+  durationMs: number;
+  /** Relative to the API. Signed, and valid for an hour. */
+  audioUrl: string;
+  /** Empty if the tape has no transcript. */
+  cues: Cue[];
 };
 export type BackupKey = {
   keyId: string;
@@ -1864,6 +2498,12 @@ export const {
   useListEditorsQuery,
   useGrantEditorMutation,
   useRemoveEditorMutation,
+  useSearchArchiveQuery,
+  useGetDispatchSummaryQuery,
+  useListPickTimesQuery,
+  useSavePickTimesMutation,
+  useUploadPickTimesMutation,
+  useDeletePickTimesMutation,
   useListAuditEntriesQuery,
   useRequestPasscodeMutation,
   useListSignedInDevicesQuery,
@@ -1909,6 +2549,26 @@ export const {
   useUpdatePayPeriodMutation,
   useDeletePayPeriodMutation,
   useReplaceDispatchScheduleMutation,
+  useGetMySpinsQuery,
+  useListSpinSheetsQuery,
+  useUploadSpinSheetsMutation,
+  useDeleteSpinSheetMutation,
+  useSearchLiftListMutation,
+  useGetLiftListStatusQuery,
+  useUploadLiftListMutation,
+  useSearchClerkEarningsMutation,
+  useListClerkPeriodsQuery,
+  useUploadClerkEarningsMutation,
+  useDeleteClerkPeriodMutation,
+  useGetWatchListQuery,
+  useAddWatchItemMutation,
+  useReorderWatchListMutation,
+  useRenameWatchItemMutation,
+  useDeleteWatchItemMutation,
+  useListTapesQuery,
+  useUploadTapeMutation,
+  useGetTapeQuery,
+  useDeleteTapeMutation,
   useGetBackupQuery,
   useCreateBackupMutation,
   useReplaceBackupKeyMutation,

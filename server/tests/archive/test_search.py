@@ -40,7 +40,9 @@ async def test_prefix_plural_code_and_note_match(worker, publish_board, text):
 
 
 async def test_tape_excerpt_has_the_time_of_its_line(worker, editor):
-    await upload_tape(editor, "WEBVTT\n\n00:00.000 --> 00:03.000\nHi\n\n00:04.000 --> 00:06.000\nFog")
+    await upload_tape(
+        editor, "WEBVTT\n\n00:00.000 --> 00:03.000\nHi\n\n00:04.000 --> 00:06.000\nFog"
+    )
 
     [item] = await search_items(worker, text="fog")
 

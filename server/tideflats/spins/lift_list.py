@@ -41,8 +41,8 @@ LIFT_COLUMNS = (
     Column("status", ("lift status", "lift"), is_required=True),
 )
 
-# Letters that Unicode does not decompose into a base letter and an accent.
-_PLAIN_LETTERS = str.maketrans({"ø": "o", "đ": "d", "ł": "l", "æ": "ae", "œ": "oe", "ʻ": ""})
+# Letters that Unicode does not decompose into a base letter and an accent, and the okina.
+_PLAIN_LETTERS = str.maketrans({"ø": "o", "đ": "d", "ł": "l", "æ": "ae", "œ": "oe", "\u02bb": ""})
 
 
 def fold_name(name: str) -> str:

@@ -27,7 +27,7 @@ class TapeRecord(Base):
     cues: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR,
-        Computed("strip(jsonb_to_tsvector('english', cues, '\"string\"'))"),
+        Computed("strip(jsonb_to_tsvector('english', cues, '\"string\"'))", persisted=True),
         deferred=True,
         deferred_raiseload=True,
     )

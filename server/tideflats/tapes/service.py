@@ -21,6 +21,7 @@ from tideflats.tapes.transcripts import parse_transcript
 
 TAPES_TAG = "Tapes"
 DATES_PER_PAGE = 10
+AUDIO_URL_SECONDS = 60 * 60
 
 
 async def list_tapes(db: AsyncSession, cursor: dt.date | None) -> TapePage:
@@ -56,7 +57,7 @@ async def load_record(db: AsyncSession, tape_id: uuid.UUID) -> TapeRecord:
 def build_tape(record: TapeRecord, media: MediaStorage) -> Tape:
     return Tape(
         **dict(TapeSummary.model_validate(record)),
-        audio_url=media.create_signed_url(record.audio_key),
+        audio_url=media.create_signed_url(record.audio_key, period_seconds=AUDIO_URL_SECONDS),
         cues=[Cue.model_validate(cue) for cue in record.cues],
     )
 

@@ -36,36 +36,84 @@ FOR EACH STATEMENT EXECUTE FUNCTION index_final_boards()
 
 
 def upgrade() -> None:
-    op.create_table('pick_times',
-    sa.Column('date', sa.Date(), nullable=False),
-    sa.Column('session', sa.Enum('Day', 'Night', name='dispatchsession', native_enum=False, length=32), nullable=False),
-    sa.Column('a_list', sa.Text(), nullable=True),
-    sa.Column('b_list', sa.Text(), nullable=True),
-    sa.Column('c_list', sa.Text(), nullable=True),
-    sa.PrimaryKeyConstraint('date', 'session', name=op.f('pk_pick_times'))
+    op.create_table(
+        "pick_times",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "session",
+            sa.Enum("Day", "Night", name="dispatchsession", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("a_list", sa.Text(), nullable=True),
+        sa.Column("b_list", sa.Text(), nullable=True),
+        sa.Column("c_list", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("date", "session", name=op.f("pk_pick_times")),
     )
-    op.create_table('tapes',
-    sa.Column('id', sa.Uuid(), nullable=False),
-    sa.Column('date', sa.Date(), nullable=False),
-    sa.Column('session', sa.Enum('Day', 'Night', name='dispatchsession', native_enum=False, length=32), nullable=False),
-    sa.Column('kind', sa.Enum('early', 'final', name='boardkind', native_enum=False, length=32), nullable=False),
-    sa.Column('published_at', sa.DateTime(timezone=True), nullable=False),
-    sa.Column('audio_key', sa.Text(), nullable=False),
-    sa.Column('duration_ms', sa.Integer(), nullable=False),
-    sa.Column('cues', postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-    sa.Column('search_vector', postgresql.TSVECTOR(), sa.Computed('strip(jsonb_to_tsvector(\'english\', cues, \'"string"\'))', ), nullable=False),
-    sa.PrimaryKeyConstraint('id', name=op.f('pk_tapes'))
+    op.create_table(
+        "tapes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "session",
+            sa.Enum("Day", "Night", name="dispatchsession", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("early", "final", name="boardkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("audio_key", sa.Text(), nullable=False),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("cues", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "strip(jsonb_to_tsvector('english', cues, '\"string\"'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tapes")),
     )
-    op.create_index(op.f('ix_tapes_date_session_kind'), 'tapes', ['date', 'session', 'kind'], unique=True)
-    op.create_index(op.f('ix_tapes_search_vector'), 'tapes', ['search_vector'], unique=False, postgresql_using='gin', postgresql_with={'fastupdate': 'off'})
-    op.create_table('board_search',
-    sa.Column('board_id', sa.Uuid(), nullable=False),
-    sa.Column('job_codes', postgresql.ARRAY(sa.Text()), nullable=False),
-    sa.Column('search_vector', postgresql.TSVECTOR(), nullable=False),
-    sa.ForeignKeyConstraint(['board_id'], ['boards.id'], name=op.f('fk_board_search_board_id'), ondelete='CASCADE'),
-    sa.PrimaryKeyConstraint('board_id', name=op.f('pk_board_search'))
+    op.create_index(
+        op.f("ix_tapes_date_session_kind"), "tapes", ["date", "session", "kind"], unique=True
     )
-    op.create_index(op.f('ix_board_search_job_codes'), 'board_search', ['job_codes'], unique=False, postgresql_using='gin', postgresql_with={'fastupdate': 'off'})
-    op.create_index(op.f('ix_board_search_search_vector'), 'board_search', ['search_vector'], unique=False, postgresql_using='gin', postgresql_with={'fastupdate': 'off'})
+    op.create_index(
+        op.f("ix_tapes_search_vector"),
+        "tapes",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "board_search",
+        sa.Column("board_id", sa.Uuid(), nullable=False),
+        sa.Column("job_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["board_id"], ["boards.id"], name=op.f("fk_board_search_board_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("board_id", name=op.f("pk_board_search")),
+    )
+    op.create_index(
+        op.f("ix_board_search_job_codes"),
+        "board_search",
+        ["job_codes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_board_search_search_vector"),
+        "board_search",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.execute(CREATE_INDEX_FUNCTION)
     op.execute(CREATE_INDEX_TRIGGER)
