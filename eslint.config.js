@@ -46,6 +46,16 @@ module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', '**/*generated*', 'ios/', 'android/']),
   expoConfig,
   {
+    settings: {
+      'import/resolver': {
+        typescript: {
+          project: ['tsconfig.json', 'web/tsconfig.json'],
+          noWarnOnMultipleProjects: true,
+        },
+      },
+    },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
@@ -71,7 +81,6 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
-    settings: { 'import/resolver': { typescript: true } },
   },
   // Playwright reads a fixture's dependencies from its destructured first parameter.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },

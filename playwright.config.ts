@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './dev/testing/chromium';
 
 export default defineConfig({
-  globalSetup: './e2e/support/buildPreview.ts',
+  globalSetup: ['./e2e/support/buildPreview.ts', './e2e/support/buildWebsite.ts'],
   // Each worker runs a browser and a server.
   workers: 2,
   timeout: 120_000,

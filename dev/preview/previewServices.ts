@@ -7,6 +7,7 @@ import { createFakeBilling } from '../fakeBilling';
 import { API_PORT, API_URL_STORAGE_KEY } from '../ports';
 import { browserFileExchange } from './browserFileExchange';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
+import { createPopupAuthBrowser } from './popupAuthBrowser';
 
 /** The app's services, with stand-ins for the ones that cannot run in a browser. */
 export function createPreviewServices(): Services {
@@ -19,6 +20,7 @@ export function createPreviewServices(): Services {
     deviceName: 'Browser preview',
     network: browserNetworkMonitor,
     secureStorage: AsyncStorage,
+    authBrowser: createPopupAuthBrowser(),
     files: browserFileExchange,
     billing: createFakeBilling(services.httpClient),
     crashReporter: { captureException: console.error },

@@ -1,3 +1,4 @@
+import { authBrowser } from './adapters/authBrowser';
 import { startCrashReporter } from './adapters/crashReporter';
 import { fileExchange } from './adapters/fileExchange';
 import { secureStorage } from './adapters/secureStorage';
@@ -16,6 +17,7 @@ export function createPhoneServices({ apiUrl, sentryDsn }: PhoneSettings): Servi
   return {
     ...services,
     secureStorage,
+    authBrowser,
     files: fileExchange,
     billing: createServerBilling(services.httpClient),
     crashReporter: startCrashReporter(sentryDsn),

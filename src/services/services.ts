@@ -1,3 +1,4 @@
+import type { AuthBrowser } from './authBrowser';
 import type { Billing } from './billing';
 import type { DatabaseProvider } from './database';
 import type { FileExchange } from './fileExchange';
@@ -34,6 +35,7 @@ export interface Services {
   databases: DatabaseProvider;
   billing: Billing;
   files: FileExchange;
+  authBrowser: AuthBrowser;
   crashReporter: CrashReporter;
   getRandomBytes(byteCount: number): Uint8Array;
   /** Names this phone in the list of signed-in devices. */

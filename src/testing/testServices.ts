@@ -101,6 +101,7 @@ export function createTestPhone(
       crashReporter: { captureException: jest.fn() },
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
       deviceName: 'Test phone',
+      authBrowser: { redirectUri: 'tideflats://passkey', openPage: async () => null },
       files: createTestFiles(),
       billing: createServerBilling(httpClient),
       ...overrides,
