@@ -41,9 +41,9 @@ class RecordingSocket:
             await self.client.eio.http.close()
 
 
-async def wait_until(predicate):
+async def wait_until(predicate, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     """Poll `predicate`, which may be async, and return its first truthy result."""
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+    async with asyncio.timeout(timeout_seconds):
         while True:
             result = predicate()
             if result := await result if inspect.isawaitable(result) else result:
