@@ -145,7 +145,6 @@ def derive_vessel_state(
             is_returning = bool(calls) and calls[0].arrive - now <= BERTH_SHIFT_WINDOW
             if not is_returning and now - moored_at <= OUTBOUND_WINDOW:
                 return replace(moored_state, status=VesselStatus.OUTBOUND, eta=None, etd=moored_at)
-            voyage = Voyage()  # It may still name the port that the ship just left.
 
     if not is_current:
         return _derive_from_schedule(calls, now)
@@ -211,7 +210,8 @@ def _derive_from_schedule(calls: Sequence[Call], now: dt.datetime) -> VesselStat
 def _derive_away_from_berth(
     calls: Sequence[Call], position: Position, voyage: Voyage, harbor: Harbor, now: dt.datetime
 ) -> VesselState | None:
-    call = next((call for call in calls if call.end + SCHEDULE_TOLERANCE > now), None)
+    open_calls = [call for call in calls if call.end + SCHEDULE_TOLERANCE > now]
+    call = min(open_calls, key=lambda call: call.get_offset(now), default=None)
     target = _get_target(call, position, harbor)
     is_anchored = _is_anchored(position, harbor)
     is_waiting = _is_anchored_in_harbor(position, harbor)
@@ -222,7 +222,7 @@ def _derive_away_from_berth(
         if now - call.end <= OUTBOUND_WINDOW:
             return _create_state(VesselStatus.OUTBOUND, call, is_confirmed=True)
         later_calls = [later for later in calls if later.arrive > call.arrive]
-        return _derive_away_from_berth(later_calls, position, Voyage(), harbor, now)
+        return _derive_away_from_berth(later_calls, position, voyage, harbor, now)
 
     if call and call.arrive - now > INBOUND_WINDOW and not is_waiting:
         return _create_state(VesselStatus.SCHEDULED, call, is_confirmed=False)
