@@ -1,6 +1,7 @@
 import { baseApi as api } from "src/api/baseApi";
 export const addTagTypes = [
   "Boards",
+  "AccountDeletion",
   "Profile",
   "Editors",
   "Archive",
@@ -8,12 +9,15 @@ export const addTagTypes = [
   "AuditLog",
   "Auth",
   "Billing",
+  "Posts",
+  "Moderation",
   "Contacts",
   "Documents",
   "Health",
   "Media",
   "Notices",
   "Tides",
+  "Passkeys",
   "Push",
   "ReferenceData",
   "Spins",
@@ -111,6 +115,13 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["Boards"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/account`, method: "DELETE" }),
+        invalidatesTags: ["AccountDeletion"],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
@@ -280,6 +291,119 @@ const injectedRtkApi = api
       startTrial: build.mutation<StartTrialApiResponse, StartTrialApiArg>({
         query: () => ({ url: `/billing/trial`, method: "POST" }),
         invalidatesTags: ["Billing"],
+      }),
+      listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          params: {
+            audience: queryArg.audience,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Posts"],
+      }),
+      createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          method: "POST",
+          body: queryArg.postInput,
+        }),
+        invalidatesTags: ["Posts"],
+      }),
+      getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
+        }),
+        providesTags: ["Posts"],
+      }),
+      deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Posts"],
+      }),
+      createReply: build.mutation<CreateReplyApiResponse, CreateReplyApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/replies`,
+          method: "POST",
+          body: queryArg.replyInput,
+        }),
+        invalidatesTags: ["Posts"],
+      }),
+      deleteReply: build.mutation<DeleteReplyApiResponse, DeleteReplyApiArg>({
+        query: (queryArg) => ({
+          url: `/replies/${encodeURIComponent(String(queryArg.replyId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Posts"],
+      }),
+      reportContent: build.mutation<
+        ReportContentApiResponse,
+        ReportContentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports`,
+          method: "POST",
+          body: queryArg.reportInput,
+        }),
+        invalidatesTags: ["Posts"],
+      }),
+      listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+        query: () => ({ url: `/blocks` }),
+        providesTags: ["Posts"],
+      }),
+      blockAuthor: build.mutation<BlockAuthorApiResponse, BlockAuthorApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          method: "POST",
+          body: queryArg.contentReference,
+        }),
+        invalidatesTags: ["Posts"],
+      }),
+      unblockAuthor: build.mutation<
+        UnblockAuthorApiResponse,
+        UnblockAuthorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.blockId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Posts"],
+      }),
+      listModerationItems: build.query<
+        ListModerationItemsApiResponse,
+        ListModerationItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/items`,
+          params: {
+            isReported: queryArg.isReported,
+            contentType: queryArg.contentType,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Moderation"],
+      }),
+      restoreContent: build.mutation<
+        RestoreContentApiResponse,
+        RestoreContentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/items/${encodeURIComponent(String(queryArg.contentType))}/${encodeURIComponent(String(queryArg.contentId))}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Moderation"],
+      }),
+      removeContent: build.mutation<
+        RemoveContentApiResponse,
+        RemoveContentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/items/${encodeURIComponent(String(queryArg.contentType))}/${encodeURIComponent(String(queryArg.contentId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Moderation"],
       }),
       listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
         query: () => ({ url: `/contacts` }),
@@ -461,6 +585,102 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["Tides"],
+      }),
+      listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
+        query: () => ({ url: `/passkeys` }),
+        providesTags: ["Passkeys"],
+      }),
+      finishPasskeyRegistration: build.mutation<
+        FinishPasskeyRegistrationApiResponse,
+        FinishPasskeyRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passkeys`,
+          method: "POST",
+          body: queryArg.passkeyCodeExchange,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      deletePasskey: build.mutation<
+        DeletePasskeyApiResponse,
+        DeletePasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passkeys/${encodeURIComponent(String(queryArg.passkeyId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      startPasskeyRegistration: build.mutation<
+        StartPasskeyRegistrationApiResponse,
+        StartPasskeyRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passkeys/registrations`,
+          method: "POST",
+          body: queryArg.passkeyPageRequest,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      startPasskeySignIn: build.mutation<
+        StartPasskeySignInApiResponse,
+        StartPasskeySignInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passkeys/sign-in`,
+          method: "POST",
+          body: queryArg.passkeyPageRequest,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      finishPasskeySignIn: build.mutation<
+        FinishPasskeySignInApiResponse,
+        FinishPasskeySignInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passkeys/sessions`,
+          method: "POST",
+          body: queryArg.passkeyCodeExchange,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      createPasskeyChallenge: build.mutation<
+        CreatePasskeyChallengeApiResponse,
+        CreatePasskeyChallengeApiArg
+      >({
+        query: () => ({ url: `/passkeys/sign-in/challenges`, method: "POST" }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      signInWithPasskeyAssertion: build.mutation<
+        SignInWithPasskeyAssertionApiResponse,
+        SignInWithPasskeyAssertionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passkeys/sign-in/assertions`,
+          method: "POST",
+          body: queryArg.passkeyAssertion,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      getPasskeyCeremony: build.query<
+        GetPasskeyCeremonyApiResponse,
+        GetPasskeyCeremonyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passkeys/ceremonies/${encodeURIComponent(String(queryArg.ceremonyId))}`,
+        }),
+        providesTags: ["Passkeys"],
+      }),
+      submitPasskeyCredential: build.mutation<
+        SubmitPasskeyCredentialApiResponse,
+        SubmitPasskeyCredentialApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/passkeys/ceremonies/${encodeURIComponent(String(queryArg.ceremonyId))}/credential`,
+          method: "POST",
+          body: queryArg.passkeyCredential,
+        }),
+        invalidatesTags: ["Passkeys"],
       }),
       registerPushDevice: build.mutation<
         RegisterPushDeviceApiResponse,
@@ -1130,6 +1350,8 @@ export type PublishBoardTableApiArg = {
   dryRun?: boolean;
   body: Blob;
 };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type GetProfileApiResponse =
   /** status 200 Successful Response */ Profile;
 export type GetProfileApiArg = void;
@@ -1216,6 +1438,70 @@ export type GetEntitlementApiArg = void;
 export type StartTrialApiResponse =
   /** status 200 Successful Response */ Entitlement;
 export type StartTrialApiArg = void;
+export type ListPostsApiResponse =
+  /** status 200 Successful Response */ PostPage;
+export type ListPostsApiArg = {
+  audience?: Audience | null;
+  /** The previous page's `nextCursor`. */
+  cursor?: string | null;
+};
+export type CreatePostApiResponse =
+  /** status 201 Successful Response */ Thread;
+export type CreatePostApiArg = {
+  postInput: PostInput;
+};
+export type GetThreadApiResponse = /** status 200 Successful Response */ Thread;
+export type GetThreadApiArg = {
+  postId: string;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  postId: string;
+};
+export type CreateReplyApiResponse =
+  /** status 201 Successful Response */ Thread;
+export type CreateReplyApiArg = {
+  postId: string;
+  replyInput: ReplyInput;
+};
+export type DeleteReplyApiResponse = unknown;
+export type DeleteReplyApiArg = {
+  replyId: string;
+};
+export type ReportContentApiResponse = unknown;
+export type ReportContentApiArg = {
+  reportInput: ReportInput;
+};
+export type ListBlocksApiResponse =
+  /** status 200 Successful Response */ Block[];
+export type ListBlocksApiArg = void;
+export type BlockAuthorApiResponse = unknown;
+export type BlockAuthorApiArg = {
+  contentReference: ContentReference;
+};
+export type UnblockAuthorApiResponse = unknown;
+export type UnblockAuthorApiArg = {
+  blockId: string;
+};
+export type ListModerationItemsApiResponse =
+  /** status 200 Successful Response */ ModerationPage;
+export type ListModerationItemsApiArg = {
+  /** Only what waits in the Report queue. */
+  isReported?: boolean;
+  contentType?: ContentType | null;
+  /** The previous page's `nextCursor`. */
+  cursor?: string | null;
+};
+export type RestoreContentApiResponse = unknown;
+export type RestoreContentApiArg = {
+  contentType: ContentType;
+  contentId: string;
+};
+export type RemoveContentApiResponse = unknown;
+export type RemoveContentApiArg = {
+  contentType: ContentType;
+  contentId: string;
+};
 export type ListContactsApiResponse =
   /** status 200 Successful Response */ Contact[];
 export type ListContactsApiArg = void;
@@ -1317,6 +1603,52 @@ export type UploadTideTableApiArg = {
   /** Validate and preview; write nothing. */
   dryRun?: boolean;
   body: Blob;
+};
+export type ListPasskeysApiResponse =
+  /** status 200 Successful Response */ Passkey[];
+export type ListPasskeysApiArg = void;
+export type FinishPasskeyRegistrationApiResponse =
+  /** status 201 Successful Response */ Passkey;
+export type FinishPasskeyRegistrationApiArg = {
+  passkeyCodeExchange: PasskeyCodeExchange;
+};
+export type DeletePasskeyApiResponse = unknown;
+export type DeletePasskeyApiArg = {
+  passkeyId: string;
+};
+export type StartPasskeyRegistrationApiResponse =
+  /** status 201 Successful Response */ PasskeyPageLink;
+export type StartPasskeyRegistrationApiArg = {
+  passkeyPageRequest: PasskeyPageRequest;
+};
+export type StartPasskeySignInApiResponse =
+  /** status 201 Successful Response */ PasskeyPageLink;
+export type StartPasskeySignInApiArg = {
+  passkeyPageRequest: PasskeyPageRequest;
+};
+export type FinishPasskeySignInApiResponse =
+  /** status 201 Successful Response */ SignInResult;
+export type FinishPasskeySignInApiArg = {
+  passkeyCodeExchange: PasskeyCodeExchange;
+};
+export type CreatePasskeyChallengeApiResponse =
+  /** status 201 Successful Response */ PasskeyChallenge;
+export type CreatePasskeyChallengeApiArg = void;
+export type SignInWithPasskeyAssertionApiResponse =
+  /** status 201 Successful Response */ SignInResult;
+export type SignInWithPasskeyAssertionApiArg = {
+  passkeyAssertion: PasskeyAssertion;
+};
+export type GetPasskeyCeremonyApiResponse =
+  /** status 200 Successful Response */ PasskeyCeremony;
+export type GetPasskeyCeremonyApiArg = {
+  ceremonyId: string;
+};
+export type SubmitPasskeyCredentialApiResponse =
+  /** status 201 Successful Response */ PasskeyCode;
+export type SubmitPasskeyCredentialApiArg = {
+  ceremonyId: string;
+  passkeyCredential: PasskeyCredential;
 };
 export type RegisterPushDeviceApiResponse = unknown;
 export type RegisterPushDeviceApiArg = {
@@ -1926,6 +2258,90 @@ export type Entitlement = {
   source: EntitlementSource | null;
   isTrialAvailable: boolean;
 };
+export type Audience = "All" | "A" | "B" | "C" | "Casual";
+export type Post = {
+  id: string;
+  authorName: string;
+  body: string;
+  createdAt: string;
+  isOwn: boolean;
+  /** If true, only the author receives the message. */
+  isUnderReview: boolean;
+  audience: Audience;
+  title: string;
+  lastActivityAt: string;
+  replyCount: number;
+  /** If true, the author's name, title and body are empty. */
+  isDeleted: boolean;
+};
+export type PostPage = {
+  items: Post[];
+  nextCursor: string | null;
+};
+export type Message = {
+  id: string;
+  authorName: string;
+  body: string;
+  createdAt: string;
+  isOwn: boolean;
+  /** If true, only the author receives the message. */
+  isUnderReview: boolean;
+};
+export type Thread = {
+  post: Post;
+  replies: Message[];
+};
+export type PostInput = {
+  /** Chosen by the client. A retry with the same id posts once. */
+  id: string;
+  body: string;
+  /** Required if the profile has none; then saved to the profile. */
+  displayName?: string | null;
+  audience: Audience;
+  title: string;
+};
+export type ReplyInput = {
+  /** Chosen by the client. A retry with the same id posts once. */
+  id: string;
+  body: string;
+  /** Required if the profile has none; then saved to the profile. */
+  displayName?: string | null;
+};
+export type ContentType = "post" | "reply" | "photo";
+export type ReportReason = "spam" | "abuse" | "privacy" | "other";
+export type ReportInput = {
+  contentType: ContentType;
+  contentId: string;
+  reason: ReportReason;
+};
+export type Block = {
+  id: string;
+  authorName: string;
+  createdAt: string;
+};
+export type ContentReference = {
+  contentType: ContentType;
+  contentId: string;
+};
+export type ModerationItem = {
+  contentType: ContentType;
+  contentId: string;
+  authorName: string;
+  /** The title of the post or its thread, or the ship's name. */
+  title: string;
+  body: string;
+  photoUrl: string | null;
+  audience: Audience | null;
+  createdAt: string;
+  isHidden: boolean;
+  /** Reports that no editor has reviewed. */
+  reportCount: number;
+  reasons: ReportReason[];
+};
+export type ModerationPage = {
+  items: ModerationItem[];
+  nextCursor: string | null;
+};
 export type Contact = {
   id: string;
   committee: string;
@@ -2011,6 +2427,57 @@ export type TideUpload = {
 };
 export type TideTimeZone = "port" | "pacificStandard" | "utc";
 export type TideUnit = "feet" | "meters";
+export type Passkey = {
+  id: string;
+  name: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+};
+export type PasskeyCodeExchange = {
+  code: string;
+  codeVerifier: string;
+  deviceName?: string;
+};
+export type PasskeyPageLink = {
+  pageUrl: string;
+};
+export type PasskeyPageRequest = {
+  redirectUri: string;
+  /** The S256 challenge of RFC 7636 (PKCE). */
+  codeChallenge: string;
+};
+export type JsonValue = unknown;
+export type PasskeyChallenge = {
+  ceremonyId: string;
+  options: {
+    [key: string]: JsonValue;
+  };
+};
+export type PasskeyAssertion = {
+  ceremonyId: string;
+  /** A PublicKeyCredential in its JSON form. */
+  credential: {
+    [key: string]: JsonValue;
+  };
+  deviceName?: string;
+};
+export type CeremonyKind = "registration" | "authentication";
+export type PasskeyCeremony = {
+  kind: CeremonyKind;
+  options: {
+    [key: string]: JsonValue;
+  };
+  redirectUri: string;
+};
+export type PasskeyCode = {
+  code: string;
+};
+export type PasskeyCredential = {
+  /** A PublicKeyCredential in its JSON form. */
+  credential: {
+    [key: string]: JsonValue;
+  };
+};
 export type PushPlatform = "ios" | "android";
 export type PushRegistrationInput = {
   platform: PushPlatform;
@@ -2493,6 +2960,7 @@ export const {
   useListRecentBoardsQuery,
   usePublishBoardMutation,
   usePublishBoardTableMutation,
+  useDeleteAccountMutation,
   useGetProfileQuery,
   useUpdateProfileMutation,
   useListEditorsQuery,
@@ -2512,6 +2980,19 @@ export const {
   useSignOutDeviceMutation,
   useGetEntitlementQuery,
   useStartTrialMutation,
+  useListPostsQuery,
+  useCreatePostMutation,
+  useGetThreadQuery,
+  useDeletePostMutation,
+  useCreateReplyMutation,
+  useDeleteReplyMutation,
+  useReportContentMutation,
+  useListBlocksQuery,
+  useBlockAuthorMutation,
+  useUnblockAuthorMutation,
+  useListModerationItemsQuery,
+  useRestoreContentMutation,
+  useRemoveContentMutation,
   useListContactsQuery,
   useCreateContactMutation,
   useUpdateContactMutation,
@@ -2533,6 +3014,16 @@ export const {
   useUploadNoticesMutation,
   useGetTideTableQuery,
   useUploadTideTableMutation,
+  useListPasskeysQuery,
+  useFinishPasskeyRegistrationMutation,
+  useDeletePasskeyMutation,
+  useStartPasskeyRegistrationMutation,
+  useStartPasskeySignInMutation,
+  useFinishPasskeySignInMutation,
+  useCreatePasskeyChallengeMutation,
+  useSignInWithPasskeyAssertionMutation,
+  useGetPasskeyCeremonyQuery,
+  useSubmitPasskeyCredentialMutation,
   useRegisterPushDeviceMutation,
   useUnregisterPushDeviceMutation,
   useGetReferenceDataQuery,
