@@ -4,6 +4,7 @@ import { createPhoneServices } from 'src/services/phoneServices';
 import type { Services } from 'src/services/services';
 
 import { createFakeBilling } from './fakeBilling';
+import { createFakePush } from './fakePush';
 import { API_PORT } from './ports';
 
 export function createDevPhoneServices(): Services {
@@ -12,6 +13,7 @@ export function createDevPhoneServices(): Services {
   const services = createPhoneServices({ apiUrl: `http://${hostname}:${API_PORT}` });
   return {
     ...services,
+    push: createFakePush(services.keyValueStorage),
     billing: createFakeBilling(services.httpClient),
   };
 }

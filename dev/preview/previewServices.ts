@@ -4,6 +4,7 @@ import { createPortableServices } from 'src/services/portableServices';
 import type { Services } from 'src/services/services';
 
 import { createFakeBilling } from '../fakeBilling';
+import { createFakePush } from '../fakePush';
 import { API_PORT, API_URL_STORAGE_KEY } from '../ports';
 import { browserFileExchange } from './browserFileExchange';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
@@ -20,6 +21,7 @@ export function createPreviewServices(): Services {
     deviceName: 'Browser preview',
     network: browserNetworkMonitor,
     secureStorage: AsyncStorage,
+    push: createFakePush(services.keyValueStorage),
     authBrowser: createPopupAuthBrowser(),
     files: browserFileExchange,
     billing: createFakeBilling(services.httpClient),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { api } from 'src/api/generated';
+import { useSessionRevocations } from 'src/features/auth/useSessionRevocations';
 import { useBackupSync } from 'src/features/backup/useBackupSync';
 import { useRealtime } from 'src/features/realtime/useRealtime';
 import { useRefetchTriggers } from 'src/features/realtime/useRefetchTriggers';
@@ -15,6 +16,7 @@ import { useAccountNavigation } from './useAccountNavigation';
 export function AppEffects(): ReactNode {
   useRefetchTriggers();
   useAccountNavigation();
+  useSessionRevocations();
 
   return (
     <AccountGate guestFallback={null}>

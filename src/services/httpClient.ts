@@ -10,6 +10,8 @@ export interface HttpRequest {
   method?: string;
   params?: Record<string, unknown>;
   body?: unknown;
+  /** Sent instead of the current session's token. */
+  token?: string;
   signal?: AbortSignal;
   /** Receives a fraction from 0 to 1. */
   onUploadProgress?: (fraction: number) => void;
@@ -39,8 +41,13 @@ export function createHttpClient(baseUrl: string, adapter?: AxiosAdapter): HttpC
     onUnauthorized(callback) {
       handleUnauthorized = callback;
     },
-    async sendRequest<Body>({ body, onUploadProgress, ...request }: HttpRequest) {
-      const token = currentToken;
+    async sendRequest<Body>({
+      body,
+      onUploadProgress,
+      token: tokenOverride,
+      ...request
+    }: HttpRequest) {
+      const token = tokenOverride ?? currentToken;
       try {
         const response = await axiosInstance.request<Body>({
           ...request,

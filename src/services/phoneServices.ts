@@ -11,7 +11,8 @@ export interface PhoneSettings {
   sentryDsn?: string;
 }
 
-export function createPhoneServices({ apiUrl, sentryDsn }: PhoneSettings): Services {
+/** Leaves out `push`, whose library cannot be imported in Expo Go on Android. */
+export function createPhoneServices({ apiUrl, sentryDsn }: PhoneSettings): Omit<Services, 'push'> {
   const services = createPortableServices(apiUrl);
 
   return {

@@ -3,6 +3,7 @@ import type { Billing } from './billing';
 import type { DatabaseProvider } from './database';
 import type { FileExchange } from './fileExchange';
 import type { HttpClient } from './httpClient';
+import type { Push } from './push';
 import type { ConnectRealtime } from './realtime';
 
 export interface SecureStorage {
@@ -36,6 +37,7 @@ export interface Services {
   billing: Billing;
   files: FileExchange;
   authBrowser: AuthBrowser;
+  push: Push;
   crashReporter: CrashReporter;
   getRandomBytes(byteCount: number): Uint8Array;
   /** Names this phone in the list of signed-in devices. */

@@ -5,6 +5,7 @@ import { accountChanged, authSlice } from 'src/features/auth/authSlice';
 import { expireSession } from 'src/features/auth/authThunks';
 import { backupSlice } from 'src/features/backup/backupSlice';
 import { preferencesSlice } from 'src/features/preferences/preferencesSlice';
+import { pushSlice } from 'src/features/push/pushSlice';
 import { realtimeSlice } from 'src/features/realtime/realtimeSlice';
 import { recordsSlice } from 'src/features/records/recordsSlice';
 import { responseCacheSlice } from 'src/features/responseCache/responseCacheSlice';
@@ -17,6 +18,7 @@ export const combinedReducer = combineSlices(
   authSlice,
   backupSlice,
   preferencesSlice,
+  pushSlice,
   realtimeSlice,
   recordsSlice,
   responseCacheSlice,

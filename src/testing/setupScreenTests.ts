@@ -37,3 +37,10 @@ const printError = console.error;
 console.error = (message, ...details) => {
   if (!String(message).includes('not wrapped in act')) printError(message, ...details);
 };
+
+// Given Node's Buffer, this library expects a TextDecoder that reads UTF-16, and Expo's does not.
+// Loading it first without Buffer selects the code that phones run.
+const nodeBuffer = globalThis.Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+Object.assign(globalThis, { Buffer: nodeBuffer });

@@ -7,6 +7,7 @@ import { createHttpClient } from 'src/services/httpClient';
 import type { RealtimeHandlers } from 'src/services/realtime';
 import type { KeyValueStorage, Services } from 'src/services/services';
 
+import { inertPush } from './inertPush';
 import { createInMemoryDatabases } from './inMemoryDatabases';
 import { createTestFiles } from './testFiles';
 
@@ -101,6 +102,7 @@ export function createTestPhone(
       crashReporter: { captureException: jest.fn() },
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
       deviceName: 'Test phone',
+      push: inertPush,
       authBrowser: { redirectUri: 'tideflats://passkey', openPage: async () => null },
       files: createTestFiles(),
       billing: createServerBilling(httpClient),

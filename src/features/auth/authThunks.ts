@@ -10,6 +10,7 @@ import { readJson } from 'src/services/jsonStorage';
 import type { AppThunk } from 'src/store/types';
 
 import { accountChanged, sessionExpired, sessionRenewed, SIGNED_OUT } from './authSlice';
+import { queueSessionRevocation } from './sessionRevocation';
 
 const SESSION_STORAGE_KEY = 'session';
 
@@ -77,15 +78,16 @@ export function expireSession(): AppThunk<Promise<void>> {
 
 /** Removes the token and the cached responses. The account's timebook and keys stay. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { secureStorage, httpClient, keyValueStorage }) => {
+  return async (dispatch, getState, services) => {
+    const { secureStorage, httpClient, keyValueStorage, push, crashReporter } = services;
     const { userId } = getState().auth;
     await secureStorage.removeItem(SESSION_STORAGE_KEY);
 
-    // Not awaited, because signing out has to work offline.
-    httpClient
-      .sendRequest({ method: 'DELETE', url: '/auth/sessions/current' })
-      .catch(() => undefined);
+    const token = httpClient.getToken();
     httpClient.setToken(null);
+    if (token) await dispatch(queueSessionRevocation(token)).catch(crashReporter.captureException);
+    // Rejects on Android without signal; the revocation then ends the pushes.
+    push.unregister().catch(() => undefined);
 
     dispatch(updatePreferences({ isBrowsingAsGuest: false }));
     await dispatch(switchAccount(null));
