@@ -10,6 +10,7 @@ export const MAX_CSV_ROWS = 50_000;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 50;
+const TOTAL_PATTERN = /^(grand )?totals?:?$/i;
 
 type Field = keyof ShiftValues;
 
@@ -113,7 +114,7 @@ function createRowReader(header: readonly string[]) {
       .map((name, index) => (usedIndexes.includes(index) ? '' : name.trim()))
       .filter(Boolean),
 
-    /** Returns null for a row that is empty or repeats the header. */
+    /** Returns null for a row that is empty, repeats the header or holds a spreadsheet's totals. */
     readRow(record: readonly string[], line: number): CsvRow | null {
       const readCell = (index: number) => unescapeFormula(record[index]?.trim() ?? '');
       if (record.join('').trim() === '' || readCell(indexes.date) === headerDateName) return null;
@@ -128,6 +129,7 @@ function createRowReader(header: readonly string[]) {
         baseRate: readCell(indexes.baseRate),
         notes: readCell(indexes.notes),
       };
+      if (TOTAL_PATTERN.test(cells.date) && cells.jobCode === '') return null;
       return { line, cells, hasExtraCells: record.slice(columnCount).join('').trim() !== '' };
     },
   };
