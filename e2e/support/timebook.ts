@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+import type { EntitlementStatus } from 'src/api/generated';
+
+import type { TestServer } from '../../dev/testing/testServer';
+
+export async function setEntitlement(
+  server: TestServer,
+  token: string,
+  status: EntitlementStatus,
+): Promise<void> {
+  await server.sendRequest('PUT', '/dev/entitlement', { token, body: { status } });
+}
+
+/** Picks a file with `text` on the Import and export screen. */
+export async function pickCsvFile(page: Page, text: string | Buffer): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Pick a file' }).click();
+  const file = { name: 'my-hours.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
+  await (await fileChooser).setFiles(file);
+}
