@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { api } from 'src/api/generated';
 import { useSessionRevocations } from 'src/features/auth/useSessionRevocations';
 import { useBackupSync } from 'src/features/backup/useBackupSync';
+import { useEntitlementQuery } from 'src/features/billing/useEntitlement';
 import { useRealtime } from 'src/features/realtime/useRealtime';
 import { useRefetchTriggers } from 'src/features/realtime/useRefetchTriggers';
 import { useProfileSync } from 'src/features/profile/useProfileSync';
@@ -30,6 +31,7 @@ function SignedInEffects(): null {
   useProfileSync();
   useRecordsLifecycle();
   useBackupSync();
+  useEntitlementQuery();
   useCachedQuery(api.endpoints.getReferenceData, undefined);
   return null;
 }

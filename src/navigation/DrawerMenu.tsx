@@ -2,7 +2,9 @@ import {
   type DrawerContentComponentProps,
   DrawerContentScrollView,
 } from '@react-navigation/drawer';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -26,7 +28,11 @@ interface MenuItem {
   isForEditors?: boolean;
 }
 
-const MENU_ITEMS: MenuItem[] = [{ route: 'Settings', label: 'Settings', icon: Settings }];
+const MENU_ITEMS: MenuItem[] = [
+  { route: 'Stats', label: 'Stats', icon: ChartColumn },
+  { route: 'Payroll', label: 'Payroll calendar', icon: Wallet },
+  { route: 'Settings', label: 'Settings', icon: Settings },
+];
 
 export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNode {
   const extraScreen = useContext(ExtraScreenContext);

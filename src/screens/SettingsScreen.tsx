@@ -16,6 +16,7 @@ import { selectIsSignedIn } from 'src/features/auth/authSlice';
 import { signOut } from 'src/features/auth/authThunks';
 import { selectWaitingChangeCount } from 'src/features/backup/backupSlice';
 import { BackupSettingsRow } from 'src/features/backup/components/BackupSettingsRow';
+import { PlanSettingsRow } from 'src/features/billing/components/PlanSettingsRow';
 import { ThemeSettings } from 'src/features/preferences/ThemeSettings';
 import { AccountRow } from 'src/features/profile/components/AccountRow';
 import { ProfileSettings } from 'src/features/profile/components/ProfileSettings';
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactNode {
           <Section title="Timebook">
             <CardList>
               <BackupSettingsRow />
+              <PlanSettingsRow />
             </CardList>
           </Section>
         )}

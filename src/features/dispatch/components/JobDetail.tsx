@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Ship from 'lucide-react-native/icons/ship';
@@ -21,6 +20,7 @@ import { SummaryBar, SummaryCard } from 'src/components/SummaryCard';
 import { Text } from 'src/components/Text';
 import { IconTile } from 'src/components/Tile';
 import { selectPayTables } from 'src/features/referenceData/referenceDataSelectors';
+import { useAddShift } from 'src/features/timebook/useAddShift';
 import { useAppSelector } from 'src/hooks/redux';
 import { spacing } from 'src/theme/tokens';
 import { formatHoursWithUnit } from 'src/utils/hours';
@@ -41,14 +41,14 @@ interface JobDetailProps {
 }
 
 export function JobDetail({ board, job, withdrawalMessage }: JobDetailProps): ReactNode {
-  const navigation = useNavigation();
+  const addShift = useAddShift();
   const { pay, shift } = useJobPay(board, job);
   const [startClock = '', startPeriod] = formatClockTime(job.startTime).split(' ');
 
   return (
     <Screen
       title={job.title}
-      footer={<Button icon={Plus} label="Add to timebook" onPress={() => navigation.goBack()} />}
+      footer={<Button icon={Plus} label="Add to timebook" onPress={() => addShift(shift)} />}
     >
       <ScrollContent>
         {withdrawalMessage ? <Banner message={withdrawalMessage} /> : null}
