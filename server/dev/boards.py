@@ -11,15 +11,15 @@ from dev.sample_boards import generate_early_jobs, revise_jobs
 from tideflats.boards.importing import create_job_importer
 from tideflats.boards.models import BoardRecord
 from tideflats.boards.schemas import Board, BoardIdentity, JobInput
-from tideflats.boards.service import publish_board
+from tideflats.boards.service import find_latest_version, publish_board
 from tideflats.core.context import AppContext, DatabaseSession
 from tideflats.core.enums import BoardKind, DispatchSession
 from tideflats.core.port_time import combine_port_time, get_current_time, get_port_date
 from tideflats.core.schemas import ApiModel
 from tideflats.core.tables.report import UploadReport
 from tideflats.reference_data.editing import replace_dispatch_schedule
-from tideflats.reference_data.models import DispatchTimeRecord
 from tideflats.reference_data.schemas import DispatchSchedule, DispatchTime
+from tideflats.reference_data.service import has_dispatch_schedule
 
 HISTORY_DAYS = 14
 # Unconfirmed, so they are sample data and not built in.
@@ -67,7 +67,7 @@ async def seed_sample_data(context: AppContext) -> None:
 
 
 async def _seed_dispatch_schedule(db: AsyncSession) -> None:
-    if await db.scalar(select(DispatchTimeRecord).limit(1)):
+    if await has_dispatch_schedule(db):
         return
     times = [
         DispatchTime(session=session, weekday=weekday, time=time)
@@ -88,12 +88,7 @@ router = APIRouter()
 @router.post("/boards")
 async def publish_dev_board(db: DatabaseSession, body: DevBoardRequest) -> Board | None:
     """Publish a changed board, dated today or later, that becomes the session's latest."""
-    latest = await db.scalar(
-        select(BoardRecord)
-        .where(BoardRecord.is_current, BoardRecord.session == body.session)
-        .order_by(BoardRecord.date.desc(), BoardRecord.kind.desc())
-        .limit(1)
-    )
+    latest = await find_latest_version(db, body.session)
     date = get_port_date()
     if latest and latest.date >= date:
         is_hidden_by_final = body.kind is BoardKind.EARLY and latest.kind is BoardKind.FINAL

@@ -23,6 +23,8 @@ from tideflats.worker import create_jobs, run_worker
 @asynccontextmanager
 async def serve_in_background(app: FastAPI, listener: socket.socket) -> AsyncIterator[None]:
     """Serve `app` on the running event loop. Enters once the server accepts requests."""
+    # asyncio leaves Nagle's algorithm on for this listener, which delays each response by 40 ms.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     server = create_http_server(app, *listener.getsockname())
     task = asyncio.create_task(server.serve([listener]))
     try:

@@ -26,6 +26,7 @@ from tideflats.core.middleware import AccessLogMiddleware, ErrorBodyMiddleware
 from tideflats.core.settings import Settings
 from tideflats.core.uploads import MAX_JSON_BYTES
 from tideflats.documents.router import router as documents_router
+from tideflats.editor_overview.router import router as editor_overview_router
 from tideflats.health.router import router as health_router
 from tideflats.media.router import router as media_router
 from tideflats.notices.router import router as notices_router
@@ -52,6 +53,7 @@ ROUTERS = (
     community_router,
     contacts_router,
     documents_router,
+    editor_overview_router,
     health_router,
     media_router,
     notices_router,

@@ -13,6 +13,7 @@ export const addTagTypes = [
   "Moderation",
   "Contacts",
   "Documents",
+  "EditorOverview",
   "Health",
   "Media",
   "Notices",
@@ -478,6 +479,13 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["Documents"],
+      }),
+      getEditorOverview: build.query<
+        GetEditorOverviewApiResponse,
+        GetEditorOverviewApiArg
+      >({
+        query: () => ({ url: `/editor-overview` }),
+        providesTags: ["EditorOverview"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -1538,6 +1546,9 @@ export type DeleteDocumentApiResponse = unknown;
 export type DeleteDocumentApiArg = {
   documentId: string;
 };
+export type GetEditorOverviewApiResponse =
+  /** status 200 Successful Response */ EditorOverview;
+export type GetEditorOverviewApiArg = void;
 export type GetHealthApiResponse =
   /** status 200 Successful Response */ HealthStatus;
 export type GetHealthApiArg = void;
@@ -2376,6 +2387,32 @@ export type DocumentInput = {
   /** Plain text. Each line is a paragraph; one that starts with “# ” is a heading. */
   body: string;
 };
+export type SpinList = "A" | "B" | "C";
+export type SpinCoverage = {
+  spinList: SpinList;
+  lastDate: string | null;
+};
+export type PushHealth = {
+  deviceCount: number;
+  pendingCount: number;
+  sentCount: number;
+  failedCount: number;
+  /** Not sent, because the platform has no credentials. */
+  skippedCount: number;
+  /** When the longest-waiting push became due. Long ago means no worker runs. */
+  oldestDueAt: string | null;
+  /** Of the newest failed or retrying push. */
+  lastError: string | null;
+};
+export type EditorOverview = {
+  latestDayBoard: BoardVersion | null;
+  latestNightBoard: BoardVersion | null;
+  hasDispatchSchedule: boolean;
+  spinCoverage: SpinCoverage[];
+  lastAisMessageAt: string | null;
+  push: PushHealth;
+  reportedItemCount: number;
+};
 export type HealthStatus = {
   status: "ok";
 };
@@ -2569,7 +2606,6 @@ export type DispatchSchedule = {
   times: DispatchTime[];
 };
 export type SpinStatus = "ranked" | "blank" | "notOnSheet" | "notPosted";
-export type SpinList = "A" | "B" | "C";
 export type Spin = {
   spinList: SpinList;
   position: number;
@@ -3001,6 +3037,7 @@ export const {
   useCreateDocumentMutation,
   useUpdateDocumentMutation,
   useDeleteDocumentMutation,
+  useGetEditorOverviewQuery,
   useGetHealthQuery,
   useGetReadinessQuery,
   useGetMediaFileQuery,

@@ -10,7 +10,7 @@ from sqlalchemy import Select, bindparam, select
 from tideflats.auth.sessions import ACTIVE_SESSION_QUERY, record_activity
 from tideflats.boards.comparison import build_board
 from tideflats.boards.models import BoardRecord
-from tideflats.boards.service import load_board_record
+from tideflats.boards.service import LATEST_BOARD_QUERY, load_board_record
 from tideflats.core.context import AppContext
 from tideflats.core.enums import DispatchSession
 from tideflats.core.errors import NotFoundError, UnauthorizedError
@@ -25,13 +25,7 @@ def _authenticate(board_id_query: Select[uuid.UUID]) -> BoardIdQuery:
     return query
 
 
-# "final" sorts after "early".
-_CURRENT_BOARD_ID = (
-    select(BoardRecord.id)
-    .where(BoardRecord.is_current, BoardRecord.session == bindparam("session"))
-    .order_by(BoardRecord.date.desc(), BoardRecord.kind.desc())
-    .limit(1)
-)
+_CURRENT_BOARD_ID = LATEST_BOARD_QUERY.with_only_columns(BoardRecord.id)
 _LATEST_QUERY = _authenticate(_CURRENT_BOARD_ID)
 _BY_DATE_QUERY = _authenticate(_CURRENT_BOARD_ID.where(BoardRecord.date == bindparam("date")))
 _BY_ID_QUERY = _authenticate(

@@ -4,13 +4,13 @@ import datetime as dt
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from tideflats.boards.comparison import build_board, list_changes
 from tideflats.boards.models import BoardRecord, JobRecord
-from tideflats.boards.schemas import BoardIdentity, BoardPublication, JobContent
+from tideflats.boards.schemas import BoardIdentity, BoardPublication, BoardVersion, JobContent
 from tideflats.core.database import acquire_transaction_lock
 from tideflats.core.enums import BoardKind, DispatchSession
 from tideflats.core.errors import InvalidInputError, NotFoundError
@@ -23,6 +23,14 @@ BOARDS_TAG = "Boards"
 # A board with a mistyped future date would hide every real board from "latest".
 MAX_DAYS_AHEAD = 7
 RECENT_VERSION_COUNT = 100
+
+# The board that workers see for the bound `session`. "final" sorts after "early".
+LATEST_BOARD_QUERY = (
+    select(BoardRecord)
+    .where(BoardRecord.is_current, BoardRecord.session == bindparam("session"))
+    .order_by(BoardRecord.date.desc(), BoardRecord.kind.desc())
+    .limit(1)
+)
 
 
 async def publish_board(
@@ -155,6 +163,11 @@ async def withdraw_board(db: AsyncSession, board_id: uuid.UUID) -> BoardRecord:
     await cancel_board_push(db, board_id=record.id)
     await emit_resource_changed(db, BOARDS_TAG)
     return record
+
+
+async def find_latest_version(db: AsyncSession, session: DispatchSession) -> BoardVersion | None:
+    record = await db.scalar(LATEST_BOARD_QUERY, {"session": session})
+    return BoardVersion.model_validate(record) if record else None
 
 
 async def list_recent_versions(db: AsyncSession) -> Sequence[BoardRecord]:

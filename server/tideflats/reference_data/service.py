@@ -75,6 +75,10 @@ async def load_job_code_lookup(db: AsyncSession) -> JobCodeLookup:
     return JobCodeLookup(await db.scalars(select(JobCodeRecord)))
 
 
+async def has_dispatch_schedule(db: AsyncSession) -> bool:
+    return await db.scalar(select(DispatchTimeRecord).limit(1)) is not None
+
+
 async def get_reference_data(db: AsyncSession) -> ReferenceData:
     statements = {
         "terminals": select(TerminalRecord).order_by(TerminalRecord.position),

@@ -1,0 +1,1 @@
+"""What needs an editor's attention, gathered from the other features."""
