@@ -1,16 +1,22 @@
 import type { Board, Job } from 'src/api/generated';
 import { selectIsHolidayPayEnabled } from 'src/features/profile/profileState';
+import { selectShifts } from 'src/features/records/recordsSlice';
 import { selectPayTables } from 'src/features/referenceData/referenceDataSelectors';
+import { isFirstShiftOfDate } from 'src/features/timebook/pricedShifts';
 import { useAppSelector } from 'src/hooks/redux';
 
 import { calculateJobPay, convertJobToShift, type JobPay, type JobShift } from './jobPay';
 
+/** The job as a shift, and what that shift would gross in this worker's timebook. */
 export function useJobPay(board: Board, job: Job): { pay: JobPay | null; shift: JobShift } {
   const tables = useAppSelector(selectPayTables);
-  const isHolidayPayEnabled = useAppSelector(selectIsHolidayPayEnabled);
+  const shift = convertJobToShift(tables, board, job);
+  const receivesHolidayPay = useAppSelector(
+    (state) =>
+      tables.holidaysByDate.has(shift.date) &&
+      selectIsHolidayPayEnabled(state) &&
+      isFirstShiftOfDate(shift, selectShifts(state)),
+  );
 
-  return {
-    pay: calculateJobPay(tables, board, job, isHolidayPayEnabled),
-    shift: convertJobToShift(tables, board, job),
-  };
+  return { pay: calculateJobPay(tables, board, job, receivesHolidayPay), shift };
 }
