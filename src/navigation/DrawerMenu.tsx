@@ -2,6 +2,7 @@ import {
   type DrawerContentComponentProps,
   DrawerContentScrollView,
 } from '@react-navigation/drawer';
+import { CommonActions } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -55,7 +56,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNo
           style={styles.item}
           onPress={() => {
             navigation.closeDrawer();
-            navigation.navigate(route);
+            navigation.dispatch(CommonActions.navigate(route));
           }}
         >
           <Icon icon={icon} color="textMuted" />
