@@ -8,7 +8,7 @@ import { spacing } from 'src/theme/tokens';
 /** Pull to refresh. The spinner shows until the returned promise settles. */
 type RefreshHandler = () => unknown;
 
-function useRefreshControl(
+export function useRefreshControl(
   onRefresh: RefreshHandler | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
 import { modelName } from 'expo-device';
 
+import { createExpoAudioPlayer } from './adapters/audioPlayer';
 import { networkMonitor } from './adapters/networkMonitor';
 import { sqliteDatabases } from './adapters/sqliteDatabases';
 import { createHttpClient } from './httpClient';
@@ -15,6 +16,7 @@ type PortableServices = Pick<
   | 'network'
   | 'keyValueStorage'
   | 'databases'
+  | 'audioPlayer'
   | 'getRandomBytes'
   | 'deviceName'
 >;
@@ -27,6 +29,7 @@ export function createPortableServices(apiUrl: string): PortableServices {
     network: networkMonitor,
     keyValueStorage: AsyncStorage,
     databases: sqliteDatabases,
+    audioPlayer: createExpoAudioPlayer(),
     // expo-crypto's own `getRandomBytes` can fall back to `Math.random` in development.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     deviceName: modelName ?? 'Phone',

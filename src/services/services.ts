@@ -1,3 +1,4 @@
+import type { AudioPlayer } from './audioPlayer';
 import type { AuthBrowser } from './authBrowser';
 import type { Billing } from './billing';
 import type { DatabaseProvider } from './database';
@@ -38,6 +39,7 @@ export interface Services {
   files: FileExchange;
   authBrowser: AuthBrowser;
   push: Push;
+  audioPlayer: AudioPlayer;
   crashReporter: CrashReporter;
   getRandomBytes(byteCount: number): Uint8Array;
   /** Names this phone in the list of signed-in devices. */

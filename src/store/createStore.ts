@@ -9,6 +9,7 @@ import { pushSlice } from 'src/features/push/pushSlice';
 import { realtimeSlice } from 'src/features/realtime/realtimeSlice';
 import { recordsSlice } from 'src/features/records/recordsSlice';
 import { responseCacheSlice } from 'src/features/responseCache/responseCacheSlice';
+import { playbackSlice } from 'src/features/tapes/playbackSlice';
 import type { Services } from 'src/services/services';
 
 import type { AppDispatch, RootState } from './types';
@@ -17,6 +18,7 @@ export const combinedReducer = combineSlices(
   baseApi,
   authSlice,
   backupSlice,
+  playbackSlice,
   preferencesSlice,
   pushSlice,
   realtimeSlice,

@@ -9,6 +9,7 @@ import type { KeyValueStorage, Services } from 'src/services/services';
 
 import { inertPush } from './inertPush';
 import { createInMemoryDatabases } from './inMemoryDatabases';
+import { createTestAudioPlayer } from './testAudioPlayer';
 import { createTestFiles } from './testFiles';
 
 export function createInMemoryStorage(): KeyValueStorage {
@@ -102,6 +103,7 @@ export function createTestPhone(
       crashReporter: { captureException: jest.fn() },
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
       deviceName: 'Test phone',
+      audioPlayer: createTestAudioPlayer(),
       push: inertPush,
       authBrowser: { redirectUri: 'tideflats://passkey', openPage: async () => null },
       files: createTestFiles(),
