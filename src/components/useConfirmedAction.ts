@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+import { type Confirmation, useConfirm } from './ConfirmDialog';
+import { showErrorToast, showToast } from './Toast';
+
+export interface ConfirmedAction extends Confirmation {
+  run: () => Promise<unknown>;
+  successMessage: string;
+}
+
+/** Asks for confirmation, runs the action and reports its result in a toast. */
+export function useConfirmedAction({ run, successMessage, ...confirmation }: ConfirmedAction): {
+  startAction: () => Promise<void>;
+  isRunning: boolean;
+} {
+  const confirm = useConfirm();
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function startAction(): Promise<void> {
+    if (!(await confirm(confirmation))) return;
+    setIsRunning(true);
+    await run().then(() => showToast({ message: successMessage }), showErrorToast);
+    setIsRunning(false);
+  }
+
+  return { startAction, isRunning };
+}
