@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { renderApp, restartApp } from 'src/testing/renderApp';
+import { fillField, pressControl } from 'src/testing/renderTimebook';
 import { ErrorResponse } from 'src/testing/testServices';
 
 const POST = {
@@ -19,19 +20,9 @@ const POST = {
 const THREAD = { post: POST, replies: [] };
 const user = { displayName: 'Wren' };
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function typeText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
 async function typePost(body = 'The north lot is open.') {
-  await typeText('Title', 'Parking');
-  await typeText('Message', body);
+  await fillField('Title', 'Parking');
+  await fillField('Message', body);
 }
 
 function listSentIds(phone) {
@@ -65,11 +56,11 @@ test('a cached thread is not shown once the server has hidden it', async () => {
 test('a failed post is retried after a restart with the same text and id', async () => {
   const phone = await renderApp({ path: 'new-post', user });
   await typePost();
-  await pressButton('Post');
+  await pressControl('Post');
   await screen.findByText(/Your draft is saved/);
 
   await restartApp(phone, 'new-post');
-  await pressButton('Post');
+  await pressControl('Post');
 
   const [firstAttempt, retry] = phone.requests.filter(({ route }) => route === 'POST /posts');
   expect(retry.body).toEqual({ ...firstAttempt.body, body: 'The north lot is open.' });
@@ -78,7 +69,7 @@ test('a failed post is retried after a restart with the same text and id', async
 test('a sent post leaves no draft', async () => {
   const phone = await renderApp({ path: 'new-post', user, responses: { 'POST /posts': THREAD } });
   await typePost();
-  await pressButton('Post');
+  await pressControl('Post');
   await screen.findByText('No replies yet');
 
   await restartApp(phone, 'new-post');
@@ -91,8 +82,8 @@ test('a draft whose earlier version was posted gets a new id', async () => {
   const phone = await renderApp({ path: 'new-post', user, responses });
   await typePost();
 
-  await pressButton('Post');
-  await pressButton('Post');
+  await pressControl('Post');
+  await pressControl('Post');
 
   expect(new Set(listSentIds(phone)).size).toBe(2);
 });
@@ -109,7 +100,7 @@ test('a message of 2,001 characters is not sent', async () => {
   const phone = await renderApp({ path: 'new-post', user });
   await typePost('x'.repeat(2001));
 
-  await pressButton('Post');
+  await pressControl('Post');
 
   expect(await screen.findByText('Keep it to 2,000 characters.')).toBeOnTheScreen();
   expect(listSentIds(phone)).toEqual([]);
@@ -122,10 +113,10 @@ test('a sent reply is shown even if the refetch fails', async () => {
     'POST /posts/post-1/replies': { post: POST, replies: [reply] },
   };
   const phone = await renderApp({ path: 'posts/post-1', user, responses });
-  await typeText('Reply', 'Thanks.');
+  await fillField('Reply', 'Thanks.');
   delete phone.responses['GET /posts/post-1'];
 
-  await pressButton('Send reply');
+  await pressControl('Send reply');
 
   expect(await screen.findByText('Thanks.')).toBeOnTheScreen();
 });
