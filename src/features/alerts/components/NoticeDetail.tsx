@@ -1,0 +1,75 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useEffect } from 'react';
+
+import type { Notice } from 'src/api/generated';
+import { Card, CardList } from 'src/components/Card';
+import { ListRow } from 'src/components/ListRow';
+import { Pill } from 'src/components/Pill';
+import { Column, Row } from 'src/components/Stack';
+import { Text } from 'src/components/Text';
+import { IconTile } from 'src/components/Tile';
+import { useAppDispatch } from 'src/hooks/redux';
+import { useNow } from 'src/hooks/useNow';
+import type { Tone } from 'src/theme/tokens';
+import { formatPortDateTime } from 'src/utils/portTime';
+import { joinDetails } from 'src/utils/text';
+
+import { formatValidity, getNoticeStatus, type NoticeStatus } from '../noticeTiming';
+import { markNoticesRead } from '../readNotices';
+import { useNoticeTerminalName } from '../useNoticeTerminalName';
+import { NoticeKindTile } from './NoticeKindTile';
+
+const STATUS_PILLS: Record<NoticeStatus, { label: string; tone: Tone }> = {
+  upcoming: { label: 'Coming up', tone: 'accent' },
+  active: { label: 'In effect', tone: 'success' },
+  expired: { label: 'Expired', tone: 'neutral' },
+};
+
+export function NoticeDetail({ notice }: { notice: Notice }): ReactNode {
+  const dispatch = useAppDispatch();
+  const nowMs = useNow(60_000);
+  const terminalName = useNoticeTerminalName(notice);
+  const status = getNoticeStatus(notice, nowMs);
+  const isAlert = notice.kind !== 'announcement';
+  const validity = formatValidity(notice, nowMs) ?? (isAlert ? 'Until further notice' : null);
+
+  useEffect(() => dispatch(markNoticesRead([notice])), [dispatch, notice]);
+
+  return (
+    <>
+      <Card>
+        <Column gap="md">
+          <Row justify="space-between">
+            <NoticeKindTile kind={notice.kind} isExpired={status === 'expired'} />
+            {validity !== null && <Pill hasDot {...STATUS_PILLS[status]} />}
+          </Row>
+          <Column gap="xs">
+            <Text role="heading" variant="title" selectable>
+              {notice.title}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {joinDetails(
+                `Posted ${formatPortDateTime(notice.publishedAt, nowMs)}`,
+                notice.editedAt && `Edited ${formatPortDateTime(notice.editedAt, nowMs)}`,
+              )}
+            </Text>
+          </Column>
+          {notice.body !== '' && (
+            <Text selectable dataDetectorType="all">
+              {notice.body}
+            </Text>
+          )}
+        </Column>
+      </Card>
+      <CardList>
+        {validity !== null && (
+          <ListRow leading={<IconTile icon={Clock} />} title="When" subtitle={validity} />
+        )}
+        {terminalName !== undefined && (
+          <ListRow leading={<IconTile icon={MapPin} />} title="Where" subtitle={terminalName} />
+        )}
+      </CardList>
+    </>
+  );
+}
