@@ -9,11 +9,13 @@ import jwt
 from pydantic import BaseModel
 
 from tideflats.core.port_time import get_current_time
-from tideflats.push.gateway_http import REQUEST_TIMEOUT_SECONDS, parse_error_body, parse_retry_after
+from tideflats.push.gateway_http import REQUEST_TIMEOUT_SECONDS, parse_error_body
 from tideflats.push.messages import PushMessage, SendOutcome, SendResult
 
 # APNs refuses a provider token over 60 minutes old, and a new one within 20 minutes.
 PROVIDER_TOKEN_LIFETIME = dt.timedelta(minutes=40)
+# Apple allows the retry of a 5xx after 15 minutes.
+SERVER_ERROR_RETRY_DELAY = dt.timedelta(minutes=15)
 # Apple asks providers to keep a connection open instead of reconnecting for each burst.
 KEEPALIVE_SECONDS = 120
 
@@ -95,12 +97,10 @@ class ApnsSender:
             if provider_token == self._provider_token:
                 self._provider_token = None
             return SendResult(SendOutcome.RETRY, error)
-        if (
-            response.is_server_error
-            or response.status_code == HTTPStatus.TOO_MANY_REQUESTS
-            or reason == "IdleTimeout"
-        ):
-            return SendResult(SendOutcome.RETRY, error, parse_retry_after(response))
+        if response.is_server_error:
+            return SendResult(SendOutcome.RETRY, error, SERVER_ERROR_RETRY_DELAY)
+        if response.status_code == HTTPStatus.TOO_MANY_REQUESTS or reason == "IdleTimeout":
+            return SendResult(SendOutcome.RETRY, error)
         # BadDeviceToken is also the answer to a wrong APNS_ENVIRONMENT, so it is reported as a
         # failure and does not delete the registration.
         return SendResult(SendOutcome.REJECTED, error)

@@ -31,7 +31,3 @@ async def register_device(
         .values(session_id=session_id, **values)
         .on_conflict_do_update(index_elements=[PushRegistration.session_id], set_=values)
     )
-
-
-async def unregister_device(db: AsyncSession, session_id: uuid.UUID) -> None:
-    await db.execute(delete(PushRegistration).filter_by(session_id=session_id))

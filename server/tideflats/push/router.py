@@ -14,8 +14,3 @@ async def register_push_device(
 ) -> None:
     """Send this session's pushes to the token, which leaves any other session."""
     await registrations.register_device(db, session_id, body)
-
-
-@router.delete("", status_code=204)
-async def unregister_push_device(db: DatabaseSession, session_id: TokenSessionId) -> None:
-    await registrations.unregister_device(db, session_id)
