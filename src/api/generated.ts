@@ -701,13 +701,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Push"],
       }),
-      unregisterPushDevice: build.mutation<
-        UnregisterPushDeviceApiResponse,
-        UnregisterPushDeviceApiArg
-      >({
-        query: () => ({ url: `/push-registration`, method: "DELETE" }),
-        invalidatesTags: ["Push"],
-      }),
       getReferenceData: build.query<
         GetReferenceDataApiResponse,
         GetReferenceDataApiArg
@@ -1665,8 +1658,6 @@ export type RegisterPushDeviceApiResponse = unknown;
 export type RegisterPushDeviceApiArg = {
   pushRegistrationInput: PushRegistrationInput;
 };
-export type UnregisterPushDeviceApiResponse = unknown;
-export type UnregisterPushDeviceApiArg = void;
 export type GetReferenceDataApiResponse =
   /** status 200 Successful Response */ ReferenceData;
 export type GetReferenceDataApiArg = void;
@@ -3062,7 +3053,6 @@ export const {
   useGetPasskeyCeremonyQuery,
   useSubmitPasskeyCredentialMutation,
   useRegisterPushDeviceMutation,
-  useUnregisterPushDeviceMutation,
   useGetReferenceDataQuery,
   useListTerminalsQuery,
   useCreateTerminalMutation,

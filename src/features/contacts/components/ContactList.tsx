@@ -32,9 +32,7 @@ export function ContactList(): ReactNode {
           }}
         />
       }
-      {...createGroupedListProps(groups, (contact) => (
-        <ContactRow contact={contact} />
-      ))}
+      {...createGroupedListProps(groups, (contact) => <ContactRow contact={contact} />)}
     />
   );
 }
