@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
+import { GoogleMapView } from 'src/services/adapters/GoogleMapView';
 import { createPhoneServices } from 'src/services/phoneServices';
 import type { Services } from 'src/services/services';
 
@@ -13,6 +15,8 @@ export function createDevPhoneServices(): Services {
   const services = createPhoneServices({ apiUrl: `http://${hostname}:${API_PORT}` });
   return {
     ...services,
+    // Expo Go has a Google Maps key of its own on Android only.
+    MapView: Platform.OS === 'android' ? GoogleMapView : null,
     push: createFakePush(services.keyValueStorage),
     billing: createFakeBilling(services.httpClient),
   };

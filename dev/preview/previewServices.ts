@@ -8,6 +8,9 @@ import { createFakePush } from '../fakePush';
 import { API_PORT, API_URL_STORAGE_KEY } from '../ports';
 import { browserFileExchange } from './browserFileExchange';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
+import { browserPhotoPicker } from './browserPhotoPicker';
+import { CoastlineMapView } from './map/CoastlineMapView';
+import { PagedImageViewer } from './PagedImageViewer';
 import { createPopupAuthBrowser } from './popupAuthBrowser';
 
 /** The app's services, with stand-ins for the ones that cannot run in a browser. */
@@ -21,6 +24,9 @@ export function createPreviewServices(): Services {
     deviceName: 'Browser preview',
     network: browserNetworkMonitor,
     secureStorage: AsyncStorage,
+    photoPicker: browserPhotoPicker,
+    ImageViewer: PagedImageViewer,
+    MapView: CoastlineMapView,
     push: createFakePush(services.keyValueStorage),
     authBrowser: createPopupAuthBrowser(),
     files: browserFileExchange,

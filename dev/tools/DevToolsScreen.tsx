@@ -8,6 +8,7 @@ import { useAppSelector } from 'src/hooks/redux';
 import { BoardTools } from './BoardTools';
 import { CrashTools } from './CrashTools';
 import { LoginTools } from './LoginTools';
+import { PushTools } from './PushTools';
 import { TimebookTools } from './TimebookTools';
 
 export function DevToolsScreen(): ReactNode {
@@ -19,6 +20,7 @@ export function DevToolsScreen(): ReactNode {
         <LoginTools />
         <BoardTools />
         {isSignedIn && <TimebookTools />}
+        <PushTools />
         <CrashTools />
       </ScrollContent>
     </Screen>

@@ -7,8 +7,10 @@ import { useEntitlementQuery } from 'src/features/billing/useEntitlement';
 import { useRealtime } from 'src/features/realtime/useRealtime';
 import { useRefetchTriggers } from 'src/features/realtime/useRefetchTriggers';
 import { useProfileSync } from 'src/features/profile/useProfileSync';
+import { usePush } from 'src/features/push/usePush';
 import { useRecordsLifecycle } from 'src/features/records/useRecordsLifecycle';
 import { useCachedQuery } from 'src/features/responseCache/useCachedQuery';
+import { useOfflineCopy } from 'src/features/responseCache/useOfflineCopy';
 
 import { AccountGate } from './AccountGate';
 import { useAccountNavigation } from './useAccountNavigation';
@@ -31,7 +33,11 @@ function SignedInEffects(): null {
   useProfileSync();
   useRecordsLifecycle();
   useBackupSync();
+  usePush();
   useEntitlementQuery();
   useCachedQuery(api.endpoints.getReferenceData, undefined);
+  useOfflineCopy(api.endpoints.listDocuments);
+  useOfflineCopy(api.endpoints.listContacts);
+  useOfflineCopy(api.endpoints.listAnnouncements);
   return null;
 }

@@ -3,7 +3,11 @@ import {
   DrawerContentScrollView,
 } from '@react-navigation/drawer';
 import { CommonActions } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ContactRound from 'lucide-react-native/icons/contact-round';
+import Flag from 'lucide-react-native/icons/flag';
 import Settings from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useContext } from 'react';
@@ -30,8 +34,12 @@ interface MenuItem {
 }
 
 const MENU_ITEMS: MenuItem[] = [
+  { route: 'Alerts', label: 'Alerts', icon: Bell },
   { route: 'Stats', label: 'Stats', icon: ChartColumn },
   { route: 'Payroll', label: 'Payroll calendar', icon: Wallet },
+  { route: 'Rules', label: 'Rules', icon: BookOpen },
+  { route: 'Contacts', label: 'Contacts', icon: ContactRound },
+  { route: 'ReportQueue', label: 'Report queue', icon: Flag, isForEditors: true },
   { route: 'Settings', label: 'Settings', icon: Settings },
 ];
 

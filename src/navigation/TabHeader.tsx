@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from 'src/components/Header';
 import { IconButton } from 'src/components/IconButton';
+import { AlertsBellButton } from 'src/features/alerts/components/AlertsBellButton';
 import { SessionExpiredBanner } from 'src/features/auth/components/SessionExpiredBanner';
 import { ThemeSwitchButton } from 'src/features/preferences/ThemeSettings';
 
@@ -28,6 +29,7 @@ export function TabHeader({ title }: { title: string }): ReactNode {
         actions={
           <>
             <ThemeSwitchButton />
+            <AlertsBellButton />
           </>
         }
       />

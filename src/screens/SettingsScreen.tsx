@@ -12,6 +12,7 @@ import { Section } from 'src/components/SectionHeader';
 import { Row } from 'src/components/Stack';
 import { Text } from 'src/components/Text';
 import { showErrorToast } from 'src/components/Toast';
+import { AccountSettings } from 'src/features/account/AccountSettings';
 import { selectIsSignedIn } from 'src/features/auth/authSlice';
 import { signOut } from 'src/features/auth/authThunks';
 import { selectWaitingChangeCount } from 'src/features/backup/backupSlice';
@@ -20,6 +21,7 @@ import { PlanSettingsRow } from 'src/features/billing/components/PlanSettingsRow
 import { ThemeSettings } from 'src/features/preferences/ThemeSettings';
 import { AccountRow } from 'src/features/profile/components/AccountRow';
 import { ProfileSettings } from 'src/features/profile/components/ProfileSettings';
+import { NotificationsSettingsRow } from 'src/features/push/components/NotificationsSettingsRow';
 import { useAppDispatch, useAppSelector } from 'src/hooks/redux';
 import { INDEPENDENCE_STATEMENT } from 'src/utils/independence';
 import { formatCount } from 'src/utils/text';
@@ -33,14 +35,16 @@ export function SettingsScreen(): ReactNode {
         <AccountRow />
         <ProfileSettings />
         {isSignedIn && (
-          <Section title="Timebook">
+          <Section title="App">
             <CardList>
+              <NotificationsSettingsRow />
               <BackupSettingsRow />
               <PlanSettingsRow />
             </CardList>
           </Section>
         )}
         <ThemeSettings />
+        {isSignedIn && <AccountSettings />}
         <AboutSection />
         {isSignedIn && <SignOutButton />}
       </ScrollContent>

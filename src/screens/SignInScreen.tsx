@@ -7,6 +7,7 @@ import { Text } from 'src/components/Text';
 import { selectEmail, selectIsSessionExpired } from 'src/features/auth/authSlice';
 import { EmailForm } from 'src/features/auth/components/EmailForm';
 import { PasscodeForm } from 'src/features/auth/components/PasscodeForm';
+import { PasskeySignInButton } from 'src/features/passkeys/components/PasskeySignInButton';
 import { useAppSelector } from 'src/hooks/redux';
 
 export function SignInScreen(): ReactNode {
@@ -39,6 +40,7 @@ export function SignInScreen(): ReactNode {
                 setIsPasscodeSent(true);
               }}
             />
+            <PasskeySignInButton />
           </>
         )}
       </ScrollContent>

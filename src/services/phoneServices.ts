@@ -1,6 +1,9 @@
 import { authBrowser } from './adapters/authBrowser';
 import { startCrashReporter } from './adapters/crashReporter';
 import { fileExchange } from './adapters/fileExchange';
+import { FullScreenImageViewer } from './adapters/FullScreenImageViewer';
+import { getMapView } from './adapters/GoogleMapView';
+import { photoPicker } from './adapters/photoPicker';
 import { secureStorage } from './adapters/secureStorage';
 import { createServerBilling } from './billing';
 import { createPortableServices } from './portableServices';
@@ -18,6 +21,9 @@ export function createPhoneServices({ apiUrl, sentryDsn }: PhoneSettings): Omit<
   return {
     ...services,
     secureStorage,
+    photoPicker,
+    ImageViewer: FullScreenImageViewer,
+    MapView: getMapView(),
     authBrowser,
     files: fileExchange,
     billing: createServerBilling(services.httpClient),

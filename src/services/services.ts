@@ -4,6 +4,8 @@ import type { Billing } from './billing';
 import type { DatabaseProvider } from './database';
 import type { FileExchange } from './fileExchange';
 import type { HttpClient } from './httpClient';
+import type { MapView } from './mapView';
+import type { ImageViewer, PhotoPicker } from './photos';
 import type { Push } from './push';
 import type { ConnectRealtime } from './realtime';
 
@@ -40,6 +42,10 @@ export interface Services {
   authBrowser: AuthBrowser;
   push: Push;
   audioPlayer: AudioPlayer;
+  /** Null in a build without a Google Maps key. */
+  MapView: MapView | null;
+  ImageViewer: ImageViewer;
+  photoPicker: PhotoPicker;
   crashReporter: CrashReporter;
   getRandomBytes(byteCount: number): Uint8Array;
   /** Names this phone in the list of signed-in devices. */

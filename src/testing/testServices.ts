@@ -9,6 +9,7 @@ import type { KeyValueStorage, Services } from 'src/services/services';
 
 import { inertPush } from './inertPush';
 import { createInMemoryDatabases } from './inMemoryDatabases';
+import { createFakePhotoPicker, FakeImageViewer, FakeMapView } from './shipServices';
 import { createTestAudioPlayer } from './testAudioPlayer';
 import { createTestFiles } from './testFiles';
 
@@ -103,6 +104,9 @@ export function createTestPhone(
       crashReporter: { captureException: jest.fn() },
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
       deviceName: 'Test phone',
+      photoPicker: createFakePhotoPicker(),
+      ImageViewer: FakeImageViewer,
+      MapView: FakeMapView,
       audioPlayer: createTestAudioPlayer(),
       push: inertPush,
       authBrowser: { redirectUri: 'tideflats://passkey', openPage: async () => null },
