@@ -71,6 +71,14 @@ async def test_item_added_after_a_deletion_goes_last(worker):
     assert await list_labels(worker) == ["B", "C"]
 
 
+async def test_item_can_be_added_at_an_index(worker):
+    await add_items(worker, "A", "C")
+
+    await worker.post("/watch-list", json={"workNumber": "900", "label": "B", "index": 1})
+
+    assert await list_labels(worker) == ["A", "B", "C"]
+
+
 async def test_reorder_saves_the_order(worker):
     first_id, second_id, third_id = await add_items(worker, "A", "B", "C")
 

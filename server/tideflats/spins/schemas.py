@@ -138,6 +138,9 @@ class WatchItem(WorkerSpins):
 class WatchItemInput(ApiModel):
     work_number: WorkNumber
     label: WatchLabel
+    index: int = Field(
+        MAX_WATCH_ITEM_COUNT, ge=0, le=MAX_WATCH_ITEM_COUNT, description="By default, last."
+    )
 
 
 class WatchItemUpdate(ApiModel):

@@ -35,10 +35,9 @@ async def add_item(db: AsyncSession, user_id: uuid.UUID, item: WatchItemInput) -
             f"You can watch up to {MAX_WATCH_ITEM_COUNT} numbers. Remove one first.",
             code="watch_list_full",
         )
-    sort_index = records[-1].sort_index + 1 if records else 0
-    db.add(
-        WatchItemRecord(user_id=user_id, sort_index=sort_index, **item.model_dump(by_alias=False))
-    )
+    record = WatchItemRecord(user_id=user_id, work_number=item.work_number, label=item.label)
+    _save_order([*records[: item.index], record, *records[item.index :]])
+    db.add(record)
 
 
 async def rename_item(db: AsyncSession, user_id: uuid.UUID, item_id: uuid.UUID, label: str) -> None:
@@ -57,7 +56,11 @@ async def reorder_items(db: AsyncSession, user_id: uuid.UUID, ids: list[uuid.UUI
     """Another phone may have changed the list: unknown ids are ignored, unlisted items go last."""
     records = await _begin_change(db, user_id)
     indexes = {item_id: index for index, item_id in enumerate(ids)}
-    for index, record in enumerate(sorted(records, key=lambda r: indexes.get(r.id, len(ids)))):
+    _save_order(sorted(records, key=lambda record: indexes.get(record.id, len(ids))))
+
+
+def _save_order(records: list[WatchItemRecord]) -> None:
+    for index, record in enumerate(records):
         record.sort_index = index
 
 
