@@ -1,5 +1,25 @@
+import { WatchItemFormScreen } from 'src/screens/WatchItemFormScreen';
+import { WatchListScreen } from 'src/screens/WatchListScreen';
+
 import type { ScreenGroup } from '../screenGroup';
 
-export type SpinRoutes = Record<never, never>;
+export type SpinRoutes = {
+  WatchList: undefined;
+  WatchItemForm: { itemId: string } | undefined;
+};
 
-export const spinScreens: ScreenGroup<SpinRoutes> = {};
+const watchListPrompt = {
+  screenTitle: 'Detective',
+  title: 'Watch other spins',
+  message: 'Sign in to follow where the people you work with stand each day.',
+};
+
+export const spinScreens: ScreenGroup<SpinRoutes> = {
+  WatchList: { component: WatchListScreen, path: 'detective', guestAccess: watchListPrompt },
+  WatchItemForm: {
+    component: WatchItemFormScreen,
+    path: 'detective/form',
+    guestAccess: watchListPrompt,
+    isForm: true,
+  },
+};

@@ -1,5 +1,50 @@
+import type { DispatchSession } from 'src/api/generated';
+import type { ArchiveFilters } from 'src/features/archive/useArchiveSearch';
+import { ArchiveScreen } from 'src/screens/ArchiveScreen';
+import { SummaryScreen } from 'src/screens/SummaryScreen';
+import { TapeScreen } from 'src/screens/TapeScreen';
+import { TapesScreen } from 'src/screens/TapesScreen';
+import type { PlainDate } from 'src/utils/plainDate';
+
 import type { ScreenGroup } from '../screenGroup';
 
-export type TapeRoutes = Record<never, never>;
+export type TapeRoutes = {
+  Tapes: undefined;
+  Tape: { tapeId: string; startMs?: number };
+  Archive: ArchiveFilters | undefined;
+  Summary: { date?: PlainDate; session?: DispatchSession } | undefined;
+};
 
-export const tapeScreens: ScreenGroup<TapeRoutes> = {};
+const tapePrompt = {
+  screenTitle: 'Tapes',
+  title: 'Hear the tape',
+  message: 'Sign in to play or read the early and final hotline tapes.',
+};
+
+export const tapeScreens: ScreenGroup<TapeRoutes> = {
+  Tapes: { component: TapesScreen, path: 'tapes', guestAccess: tapePrompt },
+  Tape: {
+    component: TapeScreen,
+    path: 'tapes/:tapeId',
+    parse: { startMs: (text: string) => Number(text) || 0 },
+    guestAccess: tapePrompt,
+  },
+  Archive: {
+    component: ArchiveScreen,
+    path: 'archive',
+    guestAccess: {
+      screenTitle: 'Archive',
+      title: 'Look back',
+      message: 'Sign in to search past boards and tapes by ship, job or date.',
+    },
+  },
+  Summary: {
+    component: SummaryScreen,
+    path: 'summary',
+    guestAccess: {
+      screenTitle: 'Summary',
+      title: 'See how dispatch went',
+      message: 'Sign in for job counts, ships worked and the pick time of each list.',
+    },
+  },
+};
