@@ -2703,6 +2703,8 @@ export type WatchItem = {
 export type WatchItemInput = {
   workNumber: string;
   label: string;
+  /** By default, last. */
+  index?: number;
 };
 export type WatchListOrder = {
   ids: string[];

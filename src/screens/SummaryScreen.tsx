@@ -11,7 +11,10 @@ import { useToday } from 'src/hooks/useNow';
 import type { RootScreenProps } from 'src/navigation/routes';
 import { addDays, isPlainDate } from 'src/utils/plainDate';
 
-export function SummaryScreen({ navigation, route: { params } }: RootScreenProps<'Summary'>): ReactNode {
+export function SummaryScreen({
+  navigation,
+  route: { params },
+}: RootScreenProps<'Summary'>): ReactNode {
   const today = useToday();
   // A deep link can hold anything.
   const date = params?.date && isPlainDate(params.date) ? params.date : today;

@@ -56,7 +56,9 @@ export function TapesScreen({ navigation }: RootScreenProps<'Tapes'>): ReactNode
                   variant="secondary"
                   icon={Archive}
                   label="Older tapes"
-                  onPress={() => navigation.navigate('Archive', { type: 'tape', endDate: nextCursor })}
+                  onPress={() =>
+                    navigation.navigate('Archive', { type: 'tape', endDate: nextCursor })
+                  }
                 />
               )}
             </>

@@ -31,7 +31,6 @@ export function WatchItemFormScreen({ route }: RootScreenProps<'WatchItemForm'>)
         {!item && (
           <WorkNumberField
             autoFocus
-            enterKeyHint="next"
             value={values.workNumber}
             error={errors.workNumber}
             onChangeText={(text) => changeValue('workNumber', text)}

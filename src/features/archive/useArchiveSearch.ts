@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 
-import { api, type ArchiveItem, type ArchivePage, type SearchArchiveApiArg } from 'src/api/generated';
+import {
+  api,
+  type ArchiveItem,
+  type ArchivePage,
+  type SearchArchiveApiArg,
+} from 'src/api/generated';
 import type { QueryState } from 'src/api/queryState';
 import { useDebouncedValue } from 'src/hooks/useDebouncedValue';
 

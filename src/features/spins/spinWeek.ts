@@ -35,7 +35,9 @@ export function getPosition(day: SpinDay | undefined, spinList: SpinList): numbe
 
 /** The lowest position, and the earliest of equals. Null unless two days can be compared. */
 export function findBestSpin(week: readonly SpinWeekDay[]): DatedSpin | null {
-  const spins = week.flatMap(({ date, day }) => day?.spins.map((spin) => ({ ...spin, date })) ?? []);
+  const spins = week.flatMap(
+    ({ date, day }) => day?.spins.map((spin) => ({ ...spin, date })) ?? [],
+  );
   if (new Set(spins.map((spin) => spin.date)).size < 2) return null;
   return spins.reduce((best, spin) => (spin.position < best.position ? spin : best));
 }

@@ -7,6 +7,8 @@ const { getDispatchSummary } = api.enhanceEndpoints({
   endpoints: { getDispatchSummary: { providesTags: ['Summary', 'Boards'] } },
 }).endpoints;
 
-export function useDispatchSummary(dispatch: GetDispatchSummaryApiArg): QueryState<DispatchSummary> {
+export function useDispatchSummary(
+  dispatch: GetDispatchSummaryApiArg,
+): QueryState<DispatchSummary> {
   return useCachedQuery(getDispatchSummary, dispatch);
 }

@@ -32,7 +32,10 @@ export function useWatchItemForm(item: WatchItem | undefined): WatchItemForm {
   const navigation = useNavigation();
   const [addWatchItem, addition] = useAddWatchItemMutation();
   const [renameWatchItem, renaming] = useRenameWatchItemMutation();
-  const [initialValues] = useState({ workNumber: item?.workNumber ?? '', label: item?.label ?? '' });
+  const [initialValues] = useState({
+    workNumber: item?.workNumber ?? '',
+    label: item?.label ?? '',
+  });
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState<WatchItemForm['errors']>({});
   const markSaved = useDiscardPrompt(

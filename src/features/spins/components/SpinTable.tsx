@@ -110,7 +110,13 @@ function SpinTableRow({ date, day, bestSpin, shipCount }: SpinTableRowProps): Re
 
 function CellText(textProps: TextProps): ReactNode {
   return (
-    <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.2} isTabular {...textProps} />
+    <Text
+      variant="bodyStrong"
+      align="center"
+      maxFontSizeMultiplier={1.2}
+      isTabular
+      {...textProps}
+    />
   );
 }
 

@@ -49,7 +49,9 @@ export function MiniPlayer(): ReactNode {
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
           >
-            {hasFailed ? 'The audio did not load' : joinDetails(tape.session, formatDate(tape.date))}
+            {hasFailed
+              ? 'The audio did not load'
+              : joinDetails(tape.session, formatDate(tape.date))}
           </Text>
         </Touchable>
         <IconButton
