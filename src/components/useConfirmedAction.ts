@@ -10,18 +10,18 @@ export interface ConfirmedAction extends Confirmation {
 
 /** Asks for confirmation, runs the action and reports its result in a toast. */
 export function useConfirmedAction({ run, successMessage, ...confirmation }: ConfirmedAction): {
-  startAction: () => Promise<void>;
+  startAction: () => void;
   isRunning: boolean;
 } {
   const confirm = useConfirm();
   const [isRunning, setIsRunning] = useState(false);
 
-  async function startAction(): Promise<void> {
+  async function confirmAndRun(): Promise<void> {
     if (!(await confirm(confirmation))) return;
     setIsRunning(true);
     await run().then(() => showToast({ message: successMessage }), showErrorToast);
     setIsRunning(false);
   }
 
-  return { startAction, isRunning };
+  return { startAction: () => void confirmAndRun(), isRunning };
 }
