@@ -11,6 +11,8 @@ import { usePush } from 'src/features/push/usePush';
 import { useRecordsLifecycle } from 'src/features/records/useRecordsLifecycle';
 import { useCachedQuery } from 'src/features/responseCache/useCachedQuery';
 import { useOfflineCopy } from 'src/features/responseCache/useOfflineCopy';
+import { useSpinsPrefetch } from 'src/features/spins/useSpinsPrefetch';
+import { usePlaybackLifecycle } from 'src/features/tapes/usePlaybackLifecycle';
 
 import { AccountGate } from './AccountGate';
 import { useAccountNavigation } from './useAccountNavigation';
@@ -34,6 +36,8 @@ function SignedInEffects(): null {
   useRecordsLifecycle();
   useBackupSync();
   usePush();
+  usePlaybackLifecycle();
+  useSpinsPrefetch();
   useEntitlementQuery();
   useCachedQuery(api.endpoints.getReferenceData, undefined);
   useOfflineCopy(api.endpoints.listDocuments);

@@ -3,6 +3,8 @@ import {
   DrawerContentScrollView,
 } from '@react-navigation/drawer';
 import { CommonActions } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -34,6 +36,8 @@ interface MenuItem {
 }
 
 const MENU_ITEMS: MenuItem[] = [
+  { route: 'Tapes', label: 'Tapes', icon: AudioLines },
+  { route: 'Archive', label: 'Archive', icon: Archive },
   { route: 'Alerts', label: 'Alerts', icon: Bell },
   { route: 'Stats', label: 'Stats', icon: ChartColumn },
   { route: 'Payroll', label: 'Payroll calendar', icon: Wallet },

@@ -2,8 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 
-import { Screen } from 'src/components/Screen';
+import { Screen, ScreenAccessoryContext } from 'src/components/Screen';
 import { SignInPrompt } from 'src/features/auth/components/SignInPrompt';
+import { MiniPlayer } from 'src/features/tapes/components/MiniPlayer';
 import { useTheme } from 'src/theme/theme';
 
 import { AccountGate } from './AccountGate';
@@ -43,20 +44,22 @@ export function RootNavigator(): ReactNode {
         colors: { ...baseTheme.colors, background: colors.background, card: colors.background },
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={HomeNavigator} />
-        {stackScreens.map(([name, { component, guestAccess, isForm }]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            layout={({ children }) => guardScreen(children, guestAccess)}
-            // Not a native modal, which would cover toasts and dialogs on iOS.
-            options={{ animation: isForm ? 'slide_from_bottom' : 'default' }}
-          />
-        ))}
-        {extraScreen && <Stack.Screen name="Extra" component={extraScreen.component} />}
-      </Stack.Navigator>
+      <ScreenAccessoryContext value={<MiniPlayer />}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeNavigator} />
+          {stackScreens.map(([name, { component, guestAccess, isForm }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              layout={({ children }) => guardScreen(children, guestAccess)}
+              // Not a native modal, which would cover toasts and dialogs on iOS.
+              options={{ animation: isForm ? 'slide_from_bottom' : 'default' }}
+            />
+          ))}
+          {extraScreen && <Stack.Screen name="Extra" component={extraScreen.component} />}
+        </Stack.Navigator>
+      </ScreenAccessoryContext>
       {isReady && <AppEffects />}
     </NavigationContainer>
   );

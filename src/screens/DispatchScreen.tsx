@@ -1,10 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 
 import { Banner } from 'src/components/Banner';
 import { EmptyState } from 'src/components/EmptyState';
 import { QueryBoundary, StaleBanner } from 'src/components/QueryBoundary';
+import { ShortcutRow } from 'src/components/ShortcutRow';
 import { Column } from 'src/components/Stack';
 import { BoardList } from 'src/features/dispatch/components/BoardList';
 import { CountdownCard } from 'src/features/dispatch/components/CountdownCard';
@@ -14,6 +19,7 @@ import { useToday } from 'src/hooks/useNow';
 import { formatLongDate } from 'src/utils/plainDate';
 
 export function DispatchScreen(): ReactNode {
+  const navigation = useNavigation();
   const today = useToday();
   const { session, date, maxDate, query, currentBoards, selectSession, selectDate } =
     useDispatchBoard();
@@ -37,6 +43,17 @@ export function DispatchScreen(): ReactNode {
         />
       )}
       <CountdownCard session={session} date={date} board={board} currentBoards={currentBoards} />
+      <ShortcutRow
+        shortcuts={[
+          { label: 'Tapes', icon: AudioLines, onPress: () => navigation.navigate('Tapes') },
+          {
+            label: 'Summary',
+            icon: ChartColumn,
+            onPress: () => navigation.navigate('Summary', { date, session }),
+          },
+          { label: 'Archive', icon: Archive, onPress: () => navigation.navigate('Archive') },
+        ]}
+      />
       <QueryBoundary query={query}>
         {(loadedBoard) =>
           !loadedBoard?.jobs.length && (
