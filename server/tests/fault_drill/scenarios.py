@@ -177,7 +177,8 @@ async def stop_smtp_server(deployment: Deployment) -> str:
 async def stop_ais_feed(deployment: Deployment) -> str:
     port = find_free_port()
     api, _ = await asyncio.gather(
-        deployment.start_api(), deployment.start_worker(AIS_HOST=LOOPBACK_HOST, AIS_PORT=str(port))
+        deployment.start_api(),
+        deployment.start_worker(AIS_ADDRESSES=f'["tcp://{LOOPBACK_HOST}:{port}"]'),
     )
     client = await deployment.create_client(api)
     report = {"type": 1, "mmsi": 366_000_001, "lat": 47.29, "lon": -122.43, "speed": 9}

@@ -20,13 +20,15 @@ from tideflats.core.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 8
 
-# libpq parameters. TCP keepalives detect a server that vanished without closing the connection.
+# libpq parameters. TCP keepalives in both directions detect a host that vanished without closing
+# its connections, so that a dead worker's lock is released in about 30 s and not in 2 hours.
 CONNECTION_PARAMETERS: dict[str, Any] = {
     "connect_timeout": CONNECT_TIMEOUT_SECONDS,
     "keepalives_idle": 15,
     "keepalives_interval": 5,
     "keepalives_count": 3,
-    "options": "-c timezone=UTC",
+    "options": "-c timezone=UTC"
+    " -c tcp_keepalives_idle=15 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3",
 }
 
 UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
