@@ -10,9 +10,14 @@ from tideflats.auth.sessions import revoke_all_sessions
 
 # The reviewed rule for what guests may call.
 PUBLIC_ROUTES = re.compile(
-    r"GET /(health|terminals|vessels|vessel-calls|map-features|media)(/.*)?"
+    r"GET /(health|terminals|vessels|vessel-calls|map-features|media|passkeys/ceremonies)(/.*)?"
     r"|POST /auth/(passcodes|sessions)"
-    r"|(GET|POST) /(auth/)?passkeys?/(sign-in|authentication|page|ceremon|sessions).*"
+    r"|POST /passkeys/(sign-in|sessions|ceremonies)(/.*)?"
+)
+# The reviewed rule for what a worker may send besides GET: their own records, and searches.
+WORKER_WRITABLE_PATHS = re.compile(
+    r"/(account|auth|billing|blocks|passkeys|posts|profile|push-registration|replies|reports"
+    r"|ship-photos|timebook|watch-list)(/.*)?|/vessels/\{vessel_id\}/photos|/[a-z-]+/search"
 )
 
 
@@ -44,6 +49,16 @@ def test_only_reviewed_routes_are_public(operations):
     ]
 
     assert [route for route in public_routes if not PUBLIC_ROUTES.fullmatch(route)] == []
+
+
+def test_every_other_write_needs_an_editor(operations):
+    worker_paths = [
+        path
+        for method, path, operation in operations
+        if method != "GET" and get_scheme_names(operation) == {"session"}
+    ]
+
+    assert [path for path in worker_paths if not WORKER_WRITABLE_PATHS.fullmatch(path)] == []
 
 
 async def test_guest_gets_401_from_every_other_route(client, operations):

@@ -16,7 +16,7 @@ from tideflats.archive.router import router as archive_router
 from tideflats.audit.router import router as audit_router
 from tideflats.auth.router import router as auth_router
 from tideflats.billing.router import router as billing_router
-from tideflats.boards.reading import BoardReader
+from tideflats.boards.reading import create_board_cache
 from tideflats.boards.router import router as boards_router
 from tideflats.community.router import router as community_router
 from tideflats.contacts.router import router as contacts_router
@@ -34,6 +34,7 @@ from tideflats.passkeys.router import router as passkeys_router
 from tideflats.push.router import router as push_router
 from tideflats.realtime.server import RealtimeServer
 from tideflats.reference_data.router import router as reference_data_router
+from tideflats.reference_data.service import create_reference_data_cache
 from tideflats.services import Services
 from tideflats.spins.router import router as spins_router
 from tideflats.tapes.router import router as tapes_router
@@ -95,7 +96,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     )
     context = create_context(settings, services)
     app.state.context = context
-    app.state.board_reader = BoardReader(context)
+    app.state.board_cache = create_board_cache(context)
+    app.state.reference_data_cache = create_reference_data_cache(context)
     app.state.realtime = RealtimeServer(context)
 
     register_error_handlers(app)

@@ -9,7 +9,7 @@ from tideflats.auth.jobs import delete_expired_credentials
 from tideflats.auth.models import UserSession
 from tideflats.auth.sessions import create_session
 
-AUTHENTICATED_PATHS = ["/profile", "/boards/latest?session=Day"]
+AUTHENTICATED_PATHS = ["/profile", "/reference-data", "/boards/latest?session=Day"]
 
 
 @pytest.fixture

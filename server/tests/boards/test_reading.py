@@ -1,3 +1,5 @@
+import pytest
+
 from tests.boards.builders import build_job, get_date
 from tests.support import record_queries
 
@@ -64,6 +66,18 @@ async def test_repeated_lines_pair_with_their_own_counterparts(publish, get_late
     board = await get_latest()
 
     assert (board["jobs"][0]["headcountChange"], board["removedJobs"][0]["note"]) == (0, "Rail")
+
+
+@pytest.mark.parametrize(
+    "path", [LATEST_PATH, "/boards/by-date?session=Day&date=2026-03-01", "/boards/{id}"]
+)
+async def test_cached_board_is_not_served_after_sign_out(publish, worker, path):
+    path = path.format(**(await publish(date="2026-03-01"))["board"])
+    before = await worker.get(path)
+
+    await worker.delete("/auth/sessions/current")
+
+    assert (before.status_code, (await worker.get(path)).status_code) == (200, 401)
 
 
 async def test_unchanged_board_answers_304(publish, worker):

@@ -51,6 +51,16 @@ async def test_change_makes_clients_refetch(editor, worker, connect_socket):
     assert await socket.receive_event() == ("resource:changed", {"tag": "ReferenceData"})
 
 
+async def test_tables_answer_304_until_they_change(editor):
+    headers = {"If-None-Match": (await editor.get("/reference-data")).headers["ETag"]}
+
+    before = await editor.get("/reference-data", headers=headers)
+    await editor.post("/rate-increases", json=INCREASE)
+    after = await editor.get("/reference-data", headers=headers)
+
+    assert (before.status_code, after.status_code) == (304, 200)
+
+
 async def test_new_terminal_is_listed_last_for_guests(editor, client):
     await editor.post("/terminals", json=TERMINAL)
 

@@ -38,7 +38,7 @@ async def get_session_id(
 
 
 # Proves only that we signed the token. The session may be revoked: check it with
-# ACTIVE_SESSION_QUERY, or take CurrentUser too.
+# AuthenticatedIdQuery, or take CurrentUser too.
 TokenSessionId = Annotated[uuid.UUID, Depends(get_session_id)]
 
 

@@ -80,6 +80,28 @@ async def record_activity(
         )
 
 
+class AuthenticatedIdQuery:
+    """Checks the session and selects one id in a single round trip, for the hottest reads."""
+
+    def __init__(self, id_query: Select[uuid.UUID]) -> None:
+        self._statement = ACTIVE_SESSION_QUERY.add_columns(id_query.scalar_subquery())
+
+    async def fetch_id(
+        self, context: AppContext, session_id: uuid.UUID, **parameters: object
+    ) -> uuid.UUID | None:
+        """Raises UnauthorizedError unless `session_id` is an active session."""
+        async with context.database.autocommit_engine.connect() as connection:
+            result = await connection.execute(
+                self._statement, {"session_id": session_id, **parameters}
+            )
+        row = result.first()
+        if row is None:
+            raise UnauthorizedError
+        await record_activity(context, session_id, row.last_seen_at)
+        selected_id: uuid.UUID | None = row[1]
+        return selected_id
+
+
 async def list_sessions(db: AsyncSession, user_id: uuid.UUID) -> Sequence[UserSession]:
     statement = (
         select(UserSession)

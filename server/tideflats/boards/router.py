@@ -8,7 +8,7 @@ from tideflats.audit.service import add_audit_details
 from tideflats.auth.dependencies import EDITOR_ONLY, TokenSessionId
 from tideflats.boards import service
 from tideflats.boards.importing import BOARD_COLUMNS, create_job_importer
-from tideflats.boards.reading import BoardReader
+from tideflats.boards.reading import BOARD_ID_BY_DATE, LATEST_BOARD_ID, PUBLISHED_BOARD_ID
 from tideflats.boards.schemas import (
     Board,
     BoardIdentity,
@@ -18,9 +18,10 @@ from tideflats.boards.schemas import (
     BoardTableRow,
     BoardVersion,
 )
-from tideflats.core.context import DatabaseSession, IsDryRun
+from tideflats.core.context import Context, DatabaseSession, IsDryRun
 from tideflats.core.enums import BoardKind, DispatchSession
 from tideflats.core.errors import NotFoundError
+from tideflats.core.http_cache import VersionCache
 from tideflats.core.schemas import BoundedDate
 from tideflats.core.tables.reader import MAX_TABLE_BYTES, read_table
 from tideflats.core.tables.report import UploadReport
@@ -33,45 +34,39 @@ SendPush = Annotated[
 ]
 
 
-def _get_reader(request: Request) -> BoardReader:
-    reader: BoardReader = request.app.state.board_reader
-    return reader
-
-
 async def _create_board_response(request: Request, board_id: uuid.UUID | None) -> Response:
-    headers = {"Cache-Control": "private, no-cache"}
-    if board_id is None:
-        return Response(b"null", headers=headers, media_type="application/json")
-    headers["ETag"] = f'"{board_id}"'
-    # A substring test also accepts a list of tags, and the weak form that a proxy makes.
-    if headers["ETag"] in request.headers.get("If-None-Match", ""):
-        return Response(status_code=304, headers=headers)
-    body = await _get_reader(request).get_serialized_board(board_id)
-    return Response(body, headers=headers, media_type="application/json")
+    cache: VersionCache = request.app.state.board_cache
+    return await cache.create_response(request, board_id)
 
 
 @router.get("/latest", response_model=Board | None)
 async def get_latest_board(
-    request: Request, session_id: TokenSessionId, session: DispatchSession
+    request: Request, context: Context, session_id: TokenSessionId, session: DispatchSession
 ) -> Response:
     """The board of the latest date, final over early, or null. Supports If-None-Match."""
-    board_id = await _get_reader(request).find_latest(session_id, session)
+    board_id = await LATEST_BOARD_ID.fetch_id(context, session_id, session=session)
     return await _create_board_response(request, board_id)
 
 
 @router.get("/by-date", response_model=Board | None)
 async def get_board_by_date(
-    request: Request, session_id: TokenSessionId, session: DispatchSession, date: dt.date
+    request: Request,
+    context: Context,
+    session_id: TokenSessionId,
+    session: DispatchSession,
+    date: dt.date,
 ) -> Response:
     """The board of `date`, final over early, or null. Supports If-None-Match."""
-    board_id = await _get_reader(request).find_by_date(session_id, session, date)
+    board_id = await BOARD_ID_BY_DATE.fetch_id(context, session_id, session=session, date=date)
     return await _create_board_response(request, board_id)
 
 
 @router.get("/{board_id}", response_model=Board)
-async def get_board(request: Request, session_id: TokenSessionId, board_id: uuid.UUID) -> Response:
+async def get_board(
+    request: Request, context: Context, session_id: TokenSessionId, board_id: uuid.UUID
+) -> Response:
     """That exact version, even if superseded; 404 once withdrawn. Supports If-None-Match."""
-    if await _get_reader(request).find_by_id(session_id, board_id) is None:
+    if await PUBLISHED_BOARD_ID.fetch_id(context, session_id, board_id=board_id) is None:
         raise NotFoundError("This board was withdrawn or doesn’t exist.")
     return await _create_board_response(request, board_id)
 

@@ -8,7 +8,6 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from tideflats.core.database import acquire_transaction_lock
 from tideflats.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tideflats.core.events import emit_resource_changed
 from tideflats.reference_data.models import (
@@ -36,14 +35,14 @@ from tideflats.reference_data.service import (
     get_terminal_keys,
     list_terminals,
     load_job_code_lookup,
+    start_new_version,
 )
 
 REFERENCE_DATA_TAG = "ReferenceData"
 
 
 async def _begin_change(db: AsyncSession) -> None:
-    """Serialise changes, so uniqueness checks hold, and make clients refetch on commit."""
-    await acquire_transaction_lock(db, "reference-data")
+    await start_new_version(db)
     await emit_resource_changed(db, REFERENCE_DATA_TAG)
 
 

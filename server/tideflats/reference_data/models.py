@@ -3,9 +3,17 @@ import datetime as dt
 from sqlalchemy import ARRAY, ForeignKey, Identity, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tideflats.core.database import Base
+from tideflats.core.database import Base, UuidPrimaryKey
 from tideflats.core.enums import DispatchSession, ShiftType
 from tideflats.reference_data.schemas import DayType
+
+
+class ReferenceDataVersion(Base):
+    """One row. Every change to the tables below gives it a new id."""
+
+    __tablename__ = "reference_data_version"
+
+    id: Mapped[UuidPrimaryKey]
 
 
 class TerminalRecord(Base):

@@ -1,9 +1,10 @@
 import datetime as dt
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request, Response
 
-from tideflats.auth.dependencies import EDITOR_ONLY, SIGNED_IN_ONLY
-from tideflats.core.context import DatabaseSession
+from tideflats.auth.dependencies import EDITOR_ONLY, TokenSessionId
+from tideflats.core.context import Context, DatabaseSession
+from tideflats.core.http_cache import VersionCache
 from tideflats.reference_data import editing, service
 from tideflats.reference_data.schemas import (
     DispatchSchedule,
@@ -22,9 +23,14 @@ router = APIRouter(tags=[editing.REFERENCE_DATA_TAG])
 editor_router = APIRouter(dependencies=[EDITOR_ONLY])
 
 
-@router.get("/reference-data", dependencies=[SIGNED_IN_ONLY])
-async def get_reference_data(db: DatabaseSession) -> ReferenceData:
-    return await service.get_reference_data(db)
+@router.get("/reference-data", response_model=ReferenceData)
+async def get_reference_data(
+    request: Request, context: Context, session_id: TokenSessionId
+) -> Response:
+    """Supports If-None-Match."""
+    cache: VersionCache = request.app.state.reference_data_cache
+    version_id = await service.VERSION_ID.fetch_id(context, session_id)
+    return await cache.create_response(request, version_id)
 
 
 @router.get("/terminals")

@@ -1,11 +1,16 @@
 """Reads and lookups. Changes by editors are in editing.py."""
 
+import uuid
 from collections.abc import Iterable
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
+from tideflats.auth.sessions import AuthenticatedIdQuery
+from tideflats.core.context import AppContext
+from tideflats.core.database import acquire_transaction_lock
+from tideflats.core.http_cache import VersionCache
 from tideflats.core.tables.cells import quote_cell
 from tideflats.core.text import normalize_name
 from tideflats.reference_data.built_in import build_built_in_tables
@@ -16,9 +21,12 @@ from tideflats.reference_data.models import (
     JobRateRecord,
     PayPeriodRecord,
     PremiumRecord,
+    ReferenceDataVersion,
     TerminalRecord,
 )
 from tideflats.reference_data.schemas import JobCode, ReferenceData, Terminal
+
+VERSION_ID = AuthenticatedIdQuery(select(ReferenceDataVersion.id))
 
 
 def get_terminal_keys(terminal: Terminal) -> set[str]:
@@ -99,6 +107,22 @@ async def get_reference_data(db: AsyncSession) -> ReferenceData:
     )
 
 
+def create_reference_data_cache(context: AppContext) -> VersionCache:
+    async def serialize_tables(_version_id: uuid.UUID) -> bytes:
+        """If a change commits meanwhile, its own version replaces this body on the next read."""
+        async with context.database.create_session() as db:
+            return (await get_reference_data(db)).model_dump_json().encode()
+
+    return VersionCache(serialize_tables, max_count=1)
+
+
+async def start_new_version(db: AsyncSession) -> None:
+    """Call before any change. It also serialises changes, so that uniqueness checks hold."""
+    await acquire_transaction_lock(db, "reference-data")
+    await db.execute(delete(ReferenceDataVersion))
+    db.add(ReferenceDataVersion())
+
+
 def create_job_code_record(job_code: JobCode) -> JobCodeRecord:
     rates = [JobRateRecord(**rate.model_dump(by_alias=False)) for rate in job_code.rates]
     return JobCodeRecord(**job_code.model_dump(by_alias=False, exclude={"rates"}), rates=rates)
@@ -106,6 +130,8 @@ def create_job_code_record(job_code: JobCode) -> JobCodeRecord:
 
 async def install_built_in_tables(db: AsyncSession) -> None:
     """Fill a new database. Once it has terminals, the tables belong to the editors."""
+    # Runs after every migration, which may have changed the tables or their serialised form.
+    await start_new_version(db)
     if await db.scalar(select(TerminalRecord.id).limit(1)):
         return
     tables = build_built_in_tables()

@@ -69,6 +69,7 @@ def test_title_lines_are_kept():
         (b"name,count\nA,1\nHeron, The,4\n", "Line 3 has more cells than the header"),
         (b'name,count\nA,1\n"B,2\nC,3\n', "Line 3 has a quotation mark"),
         (b"\xd0\xcf\x11\xe0\xa1\xb1", "old or password-protected Excel file"),
+        pytest.param(b"name," * 20_000, "Line 1 has more than 16,384 cells", id="wide"),
         (b"PK\x03\x04damaged", "workbook can’t be read"),
         (b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR", "isn’t text"),
     ],

@@ -9,16 +9,22 @@ from dataclasses import dataclass
 from itertools import islice
 
 from tideflats.core.errors import InvalidInputError
-from tideflats.core.tables.workbook import Record, read_worksheets
+from tideflats.core.tables.workbook import MAX_SHEET_LINE, Record, read_worksheets
 from tideflats.core.text import decode_text, normalize_name
 from tideflats.core.uploads import MEGABYTE
 
 MAX_TABLE_BYTES = 10 * MEGABYTE
 MAX_ROW_COUNT = 50_000
+TOO_MANY_ROWS_MESSAGE = f"This table has more than {MAX_ROW_COUNT:,} rows. Split it up."
 # The header is searched for among this many non-empty rows at the top of each sheet.
 HEADER_SEARCH_ROW_COUNT = 30
 # Leaves room for the titles and headers of all sheets.
 MAX_RECORD_COUNT = MAX_ROW_COUNT + 1_000
+
+# The delimiter is chosen from this much text, which holds the header of any real file.
+DELIMITER_SAMPLE_LENGTH = 256 * 1024
+# As wide as a spreadsheet can be.
+MAX_CELLS_PER_ROW = 16_384
 
 DELIMITERS = ",\t;|"
 _TOTAL_ROW = re.compile(r"(grand |sub)?totals?:?\s[\s0-9.,:$]+", re.IGNORECASE)
@@ -92,15 +98,18 @@ def parse_table(data: bytes, columns: Sequence[Column]) -> Table:
 
     row_count = sum(len(sheet.rows) for sheet in sheets)
     if row_count > MAX_ROW_COUNT or sum(map(len, grids.values())) >= MAX_RECORD_COUNT:
-        raise InvalidInputError(f"This table has more than {MAX_ROW_COUNT:,} rows. Split it up.")
+        raise InvalidInputError(TOO_MANY_ROWS_MESSAGE)
     if row_count == 0:
         raise InvalidInputError("This table has a header but no rows.")
     return Table(sheets, skipped_sheet_names)
 
 
 def _read_delimited_text(text: str, columns: Sequence[Column]) -> list[Record]:
+    if max(text.count("\n"), text.count("\r")) > MAX_SHEET_LINE:
+        raise InvalidInputError(TOO_MANY_ROWS_MESSAGE)
+
     def count_header_matches(delimiter: str) -> int:
-        records = _iterate_records(text, delimiter, is_strict=False)
+        records = _iterate_records(text[:DELIMITER_SAMPLE_LENGTH], delimiter, is_strict=False)
         return len(_find_header(islice(records, HEADER_SEARCH_ROW_COUNT), columns)[1])
 
     delimiter = max(DELIMITERS, key=count_header_matches)
@@ -114,7 +123,9 @@ def _iterate_records(text: str, delimiter: str, *, is_strict: bool) -> Iterator[
     line = 1
     try:
         for cells in reader:
-            if any(cell.strip() for cell in cells):
+            if len(cells) > MAX_CELLS_PER_ROW:
+                raise InvalidInputError(f"Line {line} has more than {MAX_CELLS_PER_ROW:,} cells.")
+            if "".join(cells).strip():
                 yield line, cells
             line = reader.line_num + 1
     except csv.Error as error:

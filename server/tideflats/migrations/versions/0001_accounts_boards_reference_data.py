@@ -109,6 +109,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "reference_data_version",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reference_data_version")),
+    )
+    op.create_table(
         "terminals",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("position", sa.Integer(), sa.Identity(always=False), nullable=False),
