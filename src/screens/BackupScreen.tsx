@@ -47,7 +47,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
             <ListRow
               title="Remove from this phone"
               titleColor="danger"
-              subtitle="For when you sell or hand on this phone."
+              subtitle="For when you sell it or give it away."
               leading={<Icon icon={Trash} color="danger" />}
               onPress={() => navigation.navigate('RemoveFromPhone')}
             />

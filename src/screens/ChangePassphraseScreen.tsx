@@ -14,9 +14,8 @@ export function ChangePassphraseScreen(): ReactNode {
         message:
           'You don’t need the old one. Your shifts stay, and your other phones keep syncing.',
       }}
-      warning="Write it down. If you forget it and lose your phone, nobody can recover your backup, not even us."
       submitLabel="Save new passphrase"
-      successMessage="Passphrase changed"
+      successMessage="Passphrase changed."
       operation={changePassphrase}
     />
   );

@@ -1,5 +1,6 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from 'src/components/Button';
 import { Card } from 'src/components/Card';
@@ -8,6 +9,7 @@ import { ScrollContent } from 'src/components/ScrollContent';
 import { Text } from 'src/components/Text';
 import { IconHeading } from 'src/features/backup/components/IconHeading';
 import type { RootScreenProps } from 'src/navigation/routes';
+import { spacing } from 'src/theme/tokens';
 
 export function ForgotPassphraseScreen({
   navigation,
@@ -17,10 +19,10 @@ export function ForgotPassphraseScreen({
       <ScrollContent>
         <IconHeading
           icon={LifeBuoy}
-          title="You have two ways on"
+          title="Two ways forward"
           message="We never see your passphrase, so we can’t send it to you or open your backup."
         />
-        <Card>
+        <Card style={styles.option}>
           <Text role="heading" variant="row">
             Still have your old phone?
           </Text>
@@ -33,7 +35,7 @@ export function ForgotPassphraseScreen({
             onPress={() => navigation.replace('UnlockBackup')}
           />
         </Card>
-        <Card>
+        <Card style={styles.option}>
           <Text role="heading" variant="row">
             No other phone?
           </Text>
@@ -51,3 +53,5 @@ export function ForgotPassphraseScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ option: { gap: spacing.md } });

@@ -9,7 +9,7 @@ import { CurrentPassphraseForm } from 'src/features/backup/components/CurrentPas
 import { TypedRemovalForm } from 'src/features/backup/components/TypedRemovalForm';
 import { useAppDispatch, useAppSelector } from 'src/hooks/redux';
 
-const TITLE = 'Remove from this phone';
+const TITLE = 'Remove timebook';
 
 export function RemoveFromPhoneScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -17,7 +17,7 @@ export function RemoveFromPhoneScreen(): ReactNode {
   const [isCheckSkipped, setIsCheckSkipped] = useState(false);
 
   function finishRemoval(): void {
-    showToast({ message: 'Timebook removed from this phone' });
+    showToast({ message: 'Timebook removed from this phone.' });
     dispatch(signOut()).catch(showErrorToast);
   }
 

@@ -12,7 +12,7 @@ export function ResetBackupScreen(): ReactNode {
 
   return (
     <NewPassphraseForm
-      title="Start a new backup"
+      title="New backup"
       heading={{
         icon: RotateCcw,
         tone: 'danger',
@@ -22,7 +22,7 @@ export function ResetBackupScreen(): ReactNode {
       warning={`The old backup, with ${formatCount(cloudShiftCount, 'shift')}, is deleted for good.`}
       confirmationWord="RESET"
       submitLabel="Delete and start again"
-      successMessage="New backup started"
+      successMessage="New backup started."
       operation={resetBackup}
     />
   );

@@ -13,9 +13,8 @@ export function TurnOnBackupScreen(): ReactNode {
         title: 'Choose a passphrase',
         message: 'It locks your backup so that only you can read it. You need it on a new phone.',
       }}
-      warning="Write it down. If you forget it and lose your phone, nobody can recover your backup, not even us."
       submitLabel="Back up my timebook"
-      successMessage="Backup is on"
+      successMessage="Backup is on."
       operation={turnOnBackup}
     />
   );

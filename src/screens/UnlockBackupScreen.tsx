@@ -25,7 +25,7 @@ export function UnlockBackupScreen({ navigation }: RootScreenProps<'UnlockBackup
         runKeyOperation(unlockBackup, passphrase, onProgress)
       }
       onSuccess={() => {
-        showToast({ message: 'Backup unlocked' });
+        showToast({ message: 'Backup unlocked.' });
         if (navigation.isFocused()) navigation.goBack();
       }}
     />

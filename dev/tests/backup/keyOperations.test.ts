@@ -68,7 +68,7 @@ describe('turning on backup', () => {
     };
 
     await expect(otherPhone.runKeyOperation(turnOnBackup, OTHER_PASSPHRASE)).rejects.toThrow(
-      'Backup is already on, with a passphrase chosen on another phone.',
+      'Backup was already turned on from another phone. Use the passphrase chosen there.',
     );
     expect(otherPhone.state.backup.summary?.mode).toBe('locked');
 

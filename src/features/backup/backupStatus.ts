@@ -1,5 +1,5 @@
 import { formatMonthDay } from 'src/utils/plainDate';
-import { formatPortDateTime, formatPortTime, getPortDate } from 'src/utils/portTime';
+import { formatPortTime, getPortDate } from 'src/utils/portTime';
 import { formatCount } from 'src/utils/text';
 
 import type { BackupState } from './backupSlice';
@@ -73,7 +73,7 @@ export function getBackupStatus(
   return {
     kind: 'backedUp',
     label: `Backed up ${isToday ? formatPortTime(summary.lastSyncedAt) : formatMonthDay(date)}`,
-    detail: `Everything on this phone is in your backup, as of ${formatPortDateTime(summary.lastSyncedAt, nowMs)}.`,
+    detail: 'Everything on this phone is in your backup, encrypted so that only you can read it.',
   };
 }
 

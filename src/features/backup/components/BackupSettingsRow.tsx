@@ -13,7 +13,7 @@ export function BackupSettingsRow(): ReactNode {
   return (
     <ListRow
       title="Backup"
-      trailing={status && <Pill label={status.label} tone={status.tone} icon={status.icon} />}
+      titleBadge={status && <Pill label={status.label} tone={status.tone} icon={status.icon} />}
       onPress={() => navigation.navigate('Backup')}
     />
   );

@@ -6,6 +6,7 @@ import { Banner } from 'src/components/Banner';
 import { Button } from 'src/components/Button';
 import { Card } from 'src/components/Card';
 import { ProgressBar } from 'src/components/ProgressBar';
+import { Column } from 'src/components/Stack';
 import { SummaryBar } from 'src/components/SummaryCard';
 import { selectPayStubs, selectShifts } from 'src/features/records/recordsSlice';
 import { useAppDispatch, useAppSelector } from 'src/hooks/redux';
@@ -46,11 +47,11 @@ function SyncControls({ label }: { label: string }): ReactNode {
   if (progress) return <ProgressBar label={label} fraction={progress.fraction} />;
 
   return (
-    <>
+    <Column gap="md">
       <SummaryBar
         items={[
           { label: 'Shifts', value: formatInteger(shiftCount) },
-          { label: 'Pay stubs', value: formatInteger(payStubCount) },
+          { label: 'Stubs', value: formatInteger(payStubCount) },
           { label: 'Waiting', value: formatInteger(waitingChangeCount) },
         ]}
       />
@@ -61,6 +62,6 @@ function SyncControls({ label }: { label: string }): ReactNode {
         isLoading={isSyncing}
         onPress={() => dispatch(syncRequested())}
       />
-    </>
+    </Column>
   );
 }

@@ -54,7 +54,7 @@ function DuplicateChoice({
     setIsSheetOpen(false);
     try {
       await dispatch(resolveDuplicateShifts(duplicates, chosen));
-      showToast({ message: `One ${shiftType} shift kept for ${formatDate(date)}` });
+      showToast({ message: `One ${shiftType} shift kept for ${formatDate(date)}.` });
     } catch (error) {
       showErrorToast(error);
     }
@@ -66,15 +66,15 @@ function DuplicateChoice({
         icon={Copy}
         message={
           groupCount === 1
-            ? `${formatDate(date)} has ${duplicates.length} ${shiftType} shifts. Only one counts.`
+            ? `The ${shiftType} shift of ${formatDate(date)} was logged twice. Only one counts.`
             : `${formatInteger(groupCount)} shifts were logged twice. Only one of each counts.`
         }
         action={{ label: 'Choose', onPress: () => setIsSheetOpen(true) }}
       />
       <Sheet title="Which is right?" isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <Text color="textMuted">
-          The {shiftType} shift of {formatDateWithYear(date)} was logged more than once. Keep one,
-          and the rest is deleted on all your phones.
+          The {shiftType} shift of {formatDateWithYear(date)} was logged more than once. Keep the
+          right one, and it replaces the other on all your phones.
         </Text>
         {duplicates.map((shift) => (
           <DuplicateShiftCard

@@ -20,10 +20,13 @@ import { IconHeading, type IconHeadingProps } from './IconHeading';
 import { PassphraseField } from './PassphraseField';
 import { TaskFooter } from './TaskFooter';
 
+const FORGOTTEN_PASSPHRASE_WARNING =
+  'Write it down. If you forget it and lose your phone, nobody can recover your backup, not even us.';
+
 interface NewPassphraseFormProps {
   title: string;
   heading: IconHeadingProps;
-  warning: string;
+  warning?: string;
   /** Marks the operation as destructive: the worker has to type this word. */
   confirmationWord?: string;
   submitLabel: string;
@@ -35,7 +38,7 @@ interface NewPassphraseFormProps {
 export function NewPassphraseForm({
   title,
   heading,
-  warning,
+  warning = FORGOTTEN_PASSPHRASE_WARNING,
   confirmationWord,
   submitLabel,
   successMessage,

@@ -7,7 +7,7 @@ import { Button } from 'src/components/Button';
 import { Screen } from 'src/components/Screen';
 import { ScrollContent } from 'src/components/ScrollContent';
 import { showErrorToast } from 'src/components/Toast';
-import { selectShifts } from 'src/features/records/recordsSlice';
+import { useCsvExport } from 'src/features/csv/useCsvExport';
 import { useAppDispatch, useAppSelector } from 'src/hooks/redux';
 import { formatCount } from 'src/utils/text';
 
@@ -40,7 +40,7 @@ export function TypedRemovalForm({
 }): ReactNode {
   const dispatch = useAppDispatch();
   const mode = useAppSelector(selectBackup).summary?.mode ?? 'off';
-  const shiftCount = useAppSelector(selectShifts).length;
+  const { exportCsv, isExporting, shiftCount } = useCsvExport();
   const waitingChangeCount = useAppSelector(selectWaitingChangeCount);
   const [typedText, setTypedText] = useState('');
   const [isErasing, setIsErasing] = useState(false);
@@ -83,6 +83,14 @@ export function TypedRemovalForm({
           message={describeLoss(mode, shiftCount, waitingChangeCount)}
         />
         <ConfirmationField word={CONFIRMATION_WORD} value={typedText} onChangeText={setTypedText} />
+        {shiftCount > 0 && (
+          <Button
+            variant="plain"
+            label="Export a CSV first"
+            isLoading={isExporting}
+            onPress={exportCsv}
+          />
+        )}
       </ScrollContent>
     </Screen>
   );

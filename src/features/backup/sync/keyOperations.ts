@@ -58,7 +58,9 @@ async function joinExistingBackup(context: BackupContext, input: PassphraseInput
     await unlockBackup(context, input);
   } catch (error) {
     if (!(error instanceof WrongPassphraseError)) throw error;
-    throw new BackupError('Backup is already on, with a passphrase chosen on another phone.');
+    throw new BackupError(
+      'Backup was already turned on from another phone. Use the passphrase chosen there.',
+    );
   }
 }
 
