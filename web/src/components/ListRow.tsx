@@ -1,0 +1,41 @@
+import { ChevronRight } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+interface ListRowProps {
+  /** The content of the tile at the start of the row. */
+  tile?: ReactNode;
+  title: ReactNode;
+  subtitle?: ReactNode;
+  trailing?: ReactNode;
+  isSelected?: boolean;
+  onClick?: () => void;
+}
+
+/** A row of a `card list`. */
+export function ListRow({
+  tile,
+  title,
+  subtitle,
+  trailing,
+  isSelected,
+  onClick,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {tile !== undefined && <span className="tile">{tile}</span>}
+      <span className="grow">
+        <span className="list-row-title">{title}</span>
+        {subtitle && <span className="caption">{subtitle}</span>}
+      </span>
+      {trailing && <span className="list-row-trailing">{trailing}</span>}
+    </>
+  );
+
+  if (!onClick) return <div className="list-row">{content}</div>;
+  return (
+    <button type="button" className="list-row" aria-current={isSelected} onClick={onClick}>
+      {content}
+      <ChevronRight className="muted" size={18} />
+    </button>
+  );
+}

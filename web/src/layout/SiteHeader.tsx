@@ -1,0 +1,68 @@
+import { CircleUser, Menu, Moon, Sun } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { Link, useLocation } from 'react-router';
+
+import { IconButton, LinkButton } from 'web/components/Button';
+import { Dialog } from 'web/components/Dialog';
+import { Logo } from 'web/components/Logo';
+import { useColorScheme } from 'web/hooks/useColorScheme';
+
+import { DESK_ITEM, SITE_ITEMS } from './navigation';
+import { DeskNavigation, NavigationLinks } from './NavigationLinks';
+
+const ACCOUNT_ITEM = { label: 'Account', path: '/my/account', icon: CircleUser };
+
+interface SiteHeaderProps {
+  isSignedIn: boolean;
+  isEditor: boolean;
+}
+
+export function SiteHeader({ isSignedIn, isEditor }: SiteHeaderProps): ReactNode {
+  const { scheme, toggleScheme } = useColorScheme();
+  // The menu belongs to the location where it was opened, so following a link closes it.
+  const { key: locationKey } = useLocation();
+  const [menuLocationKey, setMenuLocationKey] = useState<string>();
+
+  return (
+    <header className="site-header">
+      <span className="narrow-only">
+        <IconButton icon={Menu} label="Menu" onClick={() => setMenuLocationKey(locationKey)} />
+      </span>
+      <Link className="brand" to="/">
+        <Logo size={32} />
+        Tideflats
+      </Link>
+      <nav className="site-nav wide-only" aria-label="Main">
+        <NavigationLinks items={isEditor ? [...SITE_ITEMS, DESK_ITEM] : SITE_ITEMS} />
+      </nav>
+      <span className="grow" />
+      <IconButton
+        icon={scheme === 'dark' ? Sun : Moon}
+        label={scheme === 'dark' ? 'Switch to the light theme' : 'Switch to the dark theme'}
+        onClick={toggleScheme}
+      />
+      <span className="wide-only">
+        {isSignedIn ? (
+          <NavigationLinks items={[ACCOUNT_ITEM]} />
+        ) : (
+          <LinkButton variant="tinted" to="/my/dispatch">
+            Sign in
+          </LinkButton>
+        )}
+      </span>
+      {menuLocationKey === locationKey && (
+        <Dialog title="Tideflats" size="drawer" onClose={() => setMenuLocationKey(undefined)}>
+          <nav className="nav-list" aria-label="Main">
+            <NavigationLinks
+              items={[
+                ...SITE_ITEMS,
+                { ...ACCOUNT_ITEM, label: isSignedIn ? 'Account' : 'Sign in' },
+              ]}
+            />
+          </nav>
+          {isEditor && <DeskNavigation />}
+        </Dialog>
+      )}
+    </header>
+  );
+}

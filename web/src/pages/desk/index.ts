@@ -1,0 +1,23 @@
+// The desk is one script, which guests and workers never download.
+export { AuditLogPage } from './AuditLogPage';
+export { BoardsPage } from './BoardsPage';
+export { ContactsPage } from './ContactsPage';
+export { DeskTapesPage } from './DeskTapesPage';
+export { DispatchTimesPage } from './DispatchTimesPage';
+export { DocumentsPage } from './DocumentsPage';
+export { EditorsPage } from './EditorsPage';
+export { HolidaysPage } from './HolidaysPage';
+export { JobCodesPage } from './JobCodesPage';
+export { JobRatesPage } from './JobRatesPage';
+export { MapFeaturesPage } from './MapFeaturesPage';
+export { ModerationPage } from './ModerationPage';
+export { AnnouncementsPage, DeskAlertsPage } from './NoticesPages';
+export { OverviewPage } from './OverviewPage';
+export { PayPeriodsPage } from './PayPeriodsPage';
+export { PickTimesPage } from './PickTimesPage';
+export { PublishBoardPage } from './PublishBoardPage';
+export { ShipCallsPage } from './ShipCallsPage';
+export { ShipProfilesPage } from './ShipProfilesPage';
+export { TerminalsPage } from './TerminalsPage';
+export { UploadTapePage } from './UploadTapePage';
+export { UploadsPage } from './UploadsPage';
