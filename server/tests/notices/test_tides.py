@@ -114,6 +114,7 @@ async def test_threshold_is_a_setting(upload, monkeypatch):
         (JSON[:60], "isn’t NOAA’s predictions JSON"),
         ("t,v,type\n2077-01-12 06:10,3.9,H\n2077-01-12 23:42,-0.87,L", "look like meters"),
         ("t,v,type\n2077-01-12 23:42,-87,L", "Check the unit"),
+        ("t,v,type\n2077-01-12 23:42,NaN,L", "isn’t a number"),
         ("t,v,type\n2077-01-12,-3,L", "has no time of day"),
         ("t,v,type\n2077-01-12 06:10,12,H", "no low tides"),
         (CSV + "2077-01-12 23:42,-1,L", "Line 5: An earlier row gives another height"),
@@ -143,6 +144,22 @@ async def test_upload_keeps_the_neighbouring_period(upload, editor):
     await upload("t,v,type\n2077-01-13 12:40,6.1,L")
 
     assert (await editor.get("/tides")).json()["lowCount"] == 3
+
+
+async def test_upload_with_a_gap_keeps_the_lows_inside_it(upload, editor):
+    await upload()
+
+    await upload("t,v,type\n2077-01-01 12:40,6.1,L\n2077-02-01 12:40,6.1,L")
+
+    assert (await editor.get("/tides")).json()["lowCount"] == 4
+
+
+async def test_gap_in_the_dates_gets_a_warning(upload):
+    response = await upload("t,v,type\n01/12/2077 12:40,6.1,L\n02/12/2077 13:30,6.1,L")
+
+    assert [warning["message"] for warning in response.json()["report"]["warnings"]] == [
+        "There are no lows between Jan 12 and Feb 12. Check the dates."
+    ]
 
 
 async def test_no_notice_before_noon_on_the_day_before(upload, run_job_at):

@@ -109,7 +109,7 @@ async def upload_tide_table(
     time_zone: Annotated[TideTimeZone, Query(alias="timeZone")] = TideTimeZone.PORT,
     unit: TideUnit = TideUnit.FEET,
 ) -> TideUpload:
-    """The body is NOAA's high/low predictions. It replaces the period that it covers.
+    """The body is NOAA's high/low predictions. It replaces earlier ones of the same tides.
 
     JSON as NOAA's API gives it, or a table with the columns Date Time, Prediction, Type.
     """

@@ -4,11 +4,12 @@ import asyncio
 import datetime as dt
 from decimal import Decimal
 from functools import partial
+from itertools import pairwise
 
 from pydantic import BaseModel, ConfigDict, Field, ValidationError
 
 from tideflats.core.errors import InvalidInputError
-from tideflats.core.port_time import PORT_TIME_ZONE
+from tideflats.core.port_time import PORT_TIME_ZONE, get_port_date
 from tideflats.core.tables import cells
 from tideflats.core.tables.reader import (
     LEGACY_WORKBOOK_SIGNATURE,
@@ -30,6 +31,7 @@ MIN_HEIGHT_FEET = -10
 MAX_HEIGHT_FEET = 20
 # Tacoma's highs are 7 to 14 ft, which is 2 to 4.3 m.
 MIN_PLAUSIBLE_HIGH_FEET = 5
+MAX_EXPECTED_GAP = dt.timedelta(days=2)
 MAX_NOAA_ERROR_LENGTH = 300
 
 TIME_ZONES: dict[TideTimeZone, dt.tzinfo] = {
@@ -133,7 +135,17 @@ def _parse_rows(
         report.add_error(None, "This file has no low tides.")
     if unit is TideUnit.FEET and highs and max(highs) < MIN_PLAUSIBLE_HIGH_FEET:
         report.add_error(None, "These heights look like meters. Choose meters as the unit.")
+    if not report.errors:
+        _warn_of_gaps(lows, report)
     return lows
+
+
+def _warn_of_gaps(lows: HeightsByTime, report: UploadReport) -> None:
+    """Day-first dates that were read month first show up as gaps of a month."""
+    for earlier, later in pairwise(sorted(lows)):
+        if later - earlier > MAX_EXPECTED_GAP:
+            dates = f"{get_port_date(earlier):%b %d} and {get_port_date(later):%b %d}"
+            report.add_warning(None, f"There are no lows between {dates}. Check the dates.")
 
 
 def _parse_tide_time(date_text: str, *, clock_text: str, time_zone: dt.tzinfo) -> dt.datetime:
@@ -147,13 +159,14 @@ def _parse_tide_time(date_text: str, *, clock_text: str, time_zone: dt.tzinfo) -
 
 
 def _parse_height(text: str, *, unit: TideUnit) -> Decimal:
-    # No tide reaches 1,000, so a comma is always the decimal mark.
     try:
-        height = cells.parse_decimal(text.replace(",", "."))
-    except ValueError:
+        # No tide reaches 1,000, so a comma is always the decimal mark.
+        height = Decimal(text.replace(",", ".").replace("−", "-"))
+        height_feet = height / METERS_PER_FOOT if unit is TideUnit.METERS else height
+        is_in_range = MIN_HEIGHT_FEET <= height_feet <= MAX_HEIGHT_FEET  # Raises for NaN.
+    except ArithmeticError:
         raise ValueError(f"{cells.quote_cell(text)} isn’t a number.") from None
-    height_feet = height / METERS_PER_FOOT if unit is TideUnit.METERS else height
-    if not MIN_HEIGHT_FEET <= height_feet <= MAX_HEIGHT_FEET:
+    if not is_in_range:
         raise ValueError(f"{cells.quote_cell(text)} {unit} isn’t a tide here. Check the unit.")
     return height_feet.quantize(HEIGHT_PRECISION_FEET)
 

@@ -1,10 +1,11 @@
 """Stores predicted low tides and turns the lowest into notices."""
 
 import datetime as dt
+from bisect import bisect_left
 from decimal import ROUND_HALF_UP, Decimal
 
 from pydantic import Field
-from sqlalchemy import delete, insert, select
+from sqlalchemy import ARRAY, DateTime, any_, delete, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tideflats.core.port_time import PORT_TIME_ZONE, get_current_time
@@ -52,11 +53,18 @@ async def load_lows(db: AsyncSession, start: dt.datetime, end: dt.datetime) -> H
     return dict(rows.all())
 
 
+def _has_same_tide(sorted_times: list[dt.datetime], occurs_at: dt.datetime) -> bool:
+    index = bisect_left(sorted_times, occurs_at - SAME_TIDE_MARGIN)
+    return index < len(sorted_times) and sorted_times[index] <= occurs_at + SAME_TIDE_MARGIN
+
+
 async def replace_lows(db: AsyncSession, lows: HeightsByTime) -> None:
-    """Replace the period that `lows` covers. An unchanged low keeps its notice."""
+    """Store `lows` in place of earlier predictions of them. An unchanged low keeps its notice."""
     await service.lock_notices(db)
-    stored = await load_lows(db, min(lows) - SAME_TIDE_MARGIN, max(lows) + SAME_TIDE_MARGIN)
-    await _delete_lows(db, [occurs_at for occurs_at, _ in stored.items() - lows.items()])
+    times = sorted(lows)
+    stored = await load_lows(db, times[0] - SAME_TIDE_MARGIN, times[-1] + SAME_TIDE_MARGIN)
+    changed_times = [occurs_at for occurs_at, _ in stored.items() - lows.items()]
+    await _delete_lows(db, [time for time in changed_times if _has_same_tide(times, time)])
     if added := lows.items() - stored.items():
         await db.execute(
             insert(LowTideRecord),
@@ -65,10 +73,12 @@ async def replace_lows(db: AsyncSession, lows: HeightsByTime) -> None:
 
 
 async def _delete_lows(db: AsyncSession, times: list[dt.datetime]) -> None:
-    is_outdated = NoticeRecord.low_tide_at.in_(times)
+    # One array parameter: IN would pass PostgreSQL's limit of 65,535 parameters.
+    any_time = any_(literal(times, ARRAY(DateTime(timezone=True))))
+    is_outdated = NoticeRecord.low_tide_at == any_time
     for notice_id in (await db.scalars(select(NoticeRecord.id).where(is_outdated))).all():
         await service.delete_notice(db, notice_id)
-    await db.execute(delete(LowTideRecord).where(LowTideRecord.occurs_at.in_(times)))
+    await db.execute(delete(LowTideRecord).where(LowTideRecord.occurs_at == any_time))
 
 
 def _get_announcement_horizon(now: dt.datetime) -> dt.datetime:
