@@ -96,16 +96,16 @@ def _simulate_rotation_ship(index: int, ship: SampleShip) -> SimulatedShip:
         first_day=ship.first_day,
         arrive_hour=6 - index * 7 % 19 / 2,
         depart_hour=ship.stay_days * 24 + index * 5 % 9 / 2,
-        berth_offset_degrees=(index % 3 - 1) * 0.0016 if ship.cargo == "container" else 0,
+        berth_offset_degrees=index % 3 * 0.0014 if ship.cargo == "container" else 0,
     )
 
 
-# Short daytime calls, so that some ship is under way in the Sound at any hour.
+# Short daytime calls, so that some ship is under way in the Sound at most hours.
 SHORT_CALLS = (
-    ("OLYMPIC CORMORANT", "east-blair-one", "Breakbulk", 0, 1, 8),
-    ("FRASER PIONEER", "terminal-7", "Autos", 0, 10, 16),
-    ("SITKA NAVIGATOR", "west-sitcum", "Containers", 1, 2, 9),
-    ("COLUMBIA PETREL", "blair", "Autos", 1, 11, 17),
+    ("OLYMPIC CORMORANT", "east-blair-one", "Breakbulk", 0, 4, 11),
+    ("FRASER PIONEER", "terminal-7", "Autos", 0, 12, 19),
+    ("SITKA NAVIGATOR", "west-sitcum", "Containers", 1, 3, 11),
+    ("COLUMBIA PETREL", "blair", "Autos", 1, 13, 19),
 )
 
 SIMULATED_SHIPS = (

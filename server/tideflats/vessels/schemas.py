@@ -179,12 +179,3 @@ class ShipPhoto(ApiModel):
     created_at: dt.datetime
     is_hidden: bool
     is_own: bool
-
-
-class RecentShipPhoto(ShipPhoto):
-    vessel_name: str
-    uploader_email: str
-
-
-class PhotoVisibility(ApiModel):
-    is_hidden: bool

@@ -58,7 +58,8 @@ async def match_stations(db: AsyncSession) -> None:
 
 def _find_by_name(vessels_by_name: dict[str, VesselRecord], ais_name: str) -> VesselRecord | None:
     key = normalize_vessel_name(ais_name)
-    if key and len(ais_name) == AIS_NAME_LENGTH:  # A longer name is cut off.
+    # A longer name is cut off, and a space at the cut is then trimmed.
+    if key and len(ais_name) >= AIS_NAME_LENGTH - 1:
         key = max((name for name in vessels_by_name if name.startswith(key)), key=len, default=key)
     return vessels_by_name.get(key)
 

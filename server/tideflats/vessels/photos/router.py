@@ -3,13 +3,14 @@ import uuid
 
 from fastapi import APIRouter, Request
 
-from tideflats.auth.dependencies import CurrentEditor, CurrentUser, OptionalUser
+from tideflats.auth.dependencies import EDITOR_ONLY, CurrentUser, OptionalUser
+from tideflats.community.blocks import select_blocked_user_ids
 from tideflats.core.context import Context, DatabaseSession
 from tideflats.core.errors import ForbiddenError
 from tideflats.core.rate_limits import RateLimit, enforce_rate_limit
 from tideflats.core.uploads import BINARY_REQUEST_BODY, MEGABYTE, read_upload
 from tideflats.vessels.photos import service
-from tideflats.vessels.schemas import PhotoVisibility, RecentShipPhoto, ShipPhoto
+from tideflats.vessels.schemas import ShipPhoto
 
 MAX_PHOTO_BYTES = 5 * MEGABYTE
 UPLOAD_LIMIT = RateLimit("ship-photos", 30, dt.timedelta(hours=1), "That’s a lot of photos.")
@@ -24,7 +25,12 @@ async def list_ship_photos(
     """The 200 newest. A hidden photo is listed only for its uploader."""
     viewer_id = user.id if user else None
     records = await service.list_vessel_photos(db, vessel_id, viewer_id)
-    return [service.convert_photo(context.media, record, viewer_id) for record in records]
+    blocked_user_ids = set(await db.scalars(select_blocked_user_ids(user.id))) if user else set()
+    return [
+        service.convert_photo(context.media, record, viewer_id)
+        for record in records
+        if record.user_id not in blocked_user_ids
+    ]
 
 
 @router.post(
@@ -43,25 +49,10 @@ async def upload_ship_photo(
     return service.convert_photo(context.media, record, user.id)
 
 
-@router.get("/ship-photos")
-async def list_recent_ship_photos(
-    context: Context, db: DatabaseSession, editor: CurrentEditor
-) -> list[RecentShipPhoto]:
-    """The 200 newest of all ships, hidden ones included."""
-    return await service.list_recent_photos(db, context.media, editor.id)
-
-
-@router.put("/ship-photos/{photo_id}/visibility")
-async def set_ship_photo_visibility(
-    context: Context,
-    db: DatabaseSession,
-    editor: CurrentEditor,
-    photo_id: uuid.UUID,
-    body: PhotoVisibility,
-) -> ShipPhoto:
-    record = await service.load_photo_record(db, photo_id)
-    await service.set_photo_hidden(db, record, is_hidden=body.is_hidden)
-    return service.convert_photo(context.media, record, editor.id)
+@router.post("/ship-photos/{photo_id}/hide", status_code=204, dependencies=[EDITOR_ONLY])
+async def hide_ship_photo(db: DatabaseSession, photo_id: uuid.UUID) -> None:
+    """Only its uploader still sees it. The moderation routes restore or remove it."""
+    await service.hide_photo(db, photo_id)
 
 
 @router.delete("/ship-photos/{photo_id}", status_code=204)

@@ -11,9 +11,9 @@ from tideflats.core.database import acquire_transaction_lock
 from tideflats.core.errors import NotFoundError
 from tideflats.core.events import emit_resource_changed
 from tideflats.core.media import MediaStorage
-from tideflats.vessels.models import ShipPhotoRecord, VesselRecord
+from tideflats.vessels.models import ShipPhotoRecord
 from tideflats.vessels.photos.images import encode_photo
-from tideflats.vessels.schemas import RecentShipPhoto, ShipPhoto
+from tideflats.vessels.schemas import ShipPhoto
 from tideflats.vessels.service import load_vessel_record
 
 PHOTOS_TAG = "ShipPhotos"
@@ -64,22 +64,6 @@ async def list_vessel_photos(
     return list(await db.scalars(statement))
 
 
-async def list_recent_photos(
-    db: AsyncSession, media: MediaStorage, viewer_id: uuid.UUID
-) -> list[RecentShipPhoto]:
-    rows = await db.execute(
-        _PHOTOS_QUERY.join(VesselRecord, VesselRecord.id == ShipPhotoRecord.vessel_id).add_columns(
-            VesselRecord.name, User.email
-        )
-    )
-    return [
-        RecentShipPhoto(
-            **dict(convert_photo(media, record, viewer_id)), vessel_name=name, uploader_email=email
-        )
-        for record, name, email in rows
-    ]
-
-
 async def add_photo(
     db: AsyncSession, media: MediaStorage, vessel_id: uuid.UUID, user_id: uuid.UUID, data: bytes
 ) -> ShipPhotoRecord:
@@ -106,8 +90,9 @@ async def add_photo(
     return record
 
 
-async def set_photo_hidden(db: AsyncSession, record: ShipPhotoRecord, *, is_hidden: bool) -> None:
-    record.is_hidden = is_hidden
+async def hide_photo(db: AsyncSession, photo_id: uuid.UUID) -> None:
+    record = await load_photo_record(db, photo_id)
+    record.is_hidden = True
     await emit_resource_changed(db, PHOTOS_TAG)
 
 
