@@ -1276,21 +1276,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["ShipPhotos"],
       }),
-      listRecentShipPhotos: build.query<
-        ListRecentShipPhotosApiResponse,
-        ListRecentShipPhotosApiArg
-      >({
-        query: () => ({ url: `/ship-photos` }),
-        providesTags: ["ShipPhotos"],
-      }),
-      setShipPhotoVisibility: build.mutation<
-        SetShipPhotoVisibilityApiResponse,
-        SetShipPhotoVisibilityApiArg
+      hideShipPhoto: build.mutation<
+        HideShipPhotoApiResponse,
+        HideShipPhotoApiArg
       >({
         query: (queryArg) => ({
-          url: `/ship-photos/${encodeURIComponent(String(queryArg.photoId))}/visibility`,
-          method: "PUT",
-          body: queryArg.photoVisibility,
+          url: `/ship-photos/${encodeURIComponent(String(queryArg.photoId))}/hide`,
+          method: "POST",
         }),
         invalidatesTags: ["ShipPhotos"],
       }),
@@ -1945,14 +1937,9 @@ export type UploadShipPhotoApiArg = {
   vesselId: string;
   body: Blob;
 };
-export type ListRecentShipPhotosApiResponse =
-  /** status 200 Successful Response */ RecentShipPhoto[];
-export type ListRecentShipPhotosApiArg = void;
-export type SetShipPhotoVisibilityApiResponse =
-  /** status 200 Successful Response */ ShipPhoto;
-export type SetShipPhotoVisibilityApiArg = {
+export type HideShipPhotoApiResponse = unknown;
+export type HideShipPhotoApiArg = {
   photoId: string;
-  photoVisibility: PhotoVisibility;
 };
 export type DeleteShipPhotoApiResponse = unknown;
 export type DeleteShipPhotoApiArg = {
@@ -2964,23 +2951,6 @@ export type ShipPhoto = {
   isHidden: boolean;
   isOwn: boolean;
 };
-export type RecentShipPhoto = {
-  id: string;
-  vesselId: string;
-  /** Relative to the API, and valid for at least a day. */
-  url: string;
-  thumbnailUrl: string;
-  width: number;
-  height: number;
-  createdAt: string;
-  isHidden: boolean;
-  isOwn: boolean;
-  vesselName: string;
-  uploaderEmail: string;
-};
-export type PhotoVisibility = {
-  isHidden: boolean;
-};
 export const {
   useGetLatestBoardQuery,
   useGetBoardByDateQuery,
@@ -3114,7 +3084,6 @@ export const {
   useDeleteMapFeatureMutation,
   useListShipPhotosQuery,
   useUploadShipPhotoMutation,
-  useListRecentShipPhotosQuery,
-  useSetShipPhotoVisibilityMutation,
+  useHideShipPhotoMutation,
   useDeleteShipPhotoMutation,
 } = injectedRtkApi;

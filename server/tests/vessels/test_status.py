@@ -198,3 +198,17 @@ def test_leaving_ship_with_an_outdated_destination_is_not_listed():
     positions = [create_position(OFF_SEATTLE, 0, 14, NORTH)]
 
     assert derive_state([], positions, Voyage(True, add_hours(-50))) is None
+
+
+def test_ais_eta_months_ahead_is_ignored():
+    state = derive_state([], [create_position(COMMENCEMENT_BAY)], Voyage(True, add_hours(1500)))
+
+    assert (state.status, state.eta) == ("inbound", None)
+
+
+def test_ship_that_anchors_just_off_its_berth_is_at_anchor():
+    anchored = create_position((47.2770, -122.4200), navigation_status=1)
+
+    state = derive_state([create_call(-20, 48)], [create_position(WEST_SITCUM, -2), anchored])
+
+    assert (state.status, state.is_at_anchor) == ("inbound", True)

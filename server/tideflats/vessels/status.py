@@ -21,10 +21,11 @@ NAVIGATION_STATUS_MOORED = 5
 MAX_STOPPED_KNOTS = 0.5
 # A ship swings around its anchor, so it is rarely quite stopped.
 MAX_ANCHORED_KNOTS = 2
-ANCHORAGE_RADIUS_NM = 1
+ANCHORAGE_RADIUS_NM = 1.5
 # Hysteresis: a ship is at berth once it stops inside the first radius of a terminal, and until
 # it is outside the second radius of every terminal. GPS noise or a shift cannot flip it.
-BERTH_ENTRY_RADIUS_NM = 0.5
+# Ships anchor as close as 0.55 nm to the grain dock.
+BERTH_ENTRY_RADIUS_NM = 0.4
 BERTH_EXIT_RADIUS_NM = 0.8
 # Puget Sound is nearly straight this far out, so distance over speed is a fair ETA.
 MAX_ESTIMATE_DISTANCE_NM = 60
@@ -39,6 +40,8 @@ OUTBOUND_WINDOW = dt.timedelta(hours=8)
 BERTH_SHIFT_WINDOW = dt.timedelta(hours=6)
 # How far a ship may be off its schedule and still be making that call.
 SCHEDULE_TOLERANCE = dt.timedelta(hours=36)
+# An AIS ETA farther ahead is an old one that fell into the wrong year.
+MAX_VOYAGE_DURATION = dt.timedelta(days=21)
 DEFAULT_CALL_DURATION = dt.timedelta(hours=24)
 
 
@@ -135,7 +138,9 @@ def derive_vessel_state(
         moored_state = replace(
             moored_state, terminal_id=moored_state.terminal_id or berth.terminal_id
         )
-        if find_nearest(latest, harbor.berths, BERTH_EXIT_RADIUS_NM):
+        has_dropped_anchor = latest.navigation_status == NAVIGATION_STATUS_AT_ANCHOR
+        radius_nm = BERTH_ENTRY_RADIUS_NM if has_dropped_anchor else BERTH_EXIT_RADIUS_NM
+        if find_nearest(latest, harbor.berths, radius_nm):
             if is_current:
                 return moored_state
         else:
@@ -178,6 +183,8 @@ def _find_call_at(calls: Sequence[Call], instant: dt.datetime) -> Call | None:
 def _is_anchored(position: Position, harbor: Harbor) -> bool:
     if position.navigation_status == NAVIGATION_STATUS_AT_ANCHOR:
         return (position.speed_knots or 0) <= MAX_ANCHORED_KNOTS
+    if position.navigation_status == NAVIGATION_STATUS_MOORED:
+        return False  # Seattle's berths lie beside its anchorages.
     return position.is_stopped and bool(
         find_nearest(position, harbor.anchorages, ANCHORAGE_RADIUS_NM)
     )
@@ -226,7 +233,7 @@ def _derive_away_from_berth(
 
     if call and call.arrive - now > INBOUND_WINDOW and not is_waiting:
         return _create_state(VesselStatus.SCHEDULED, call, is_confirmed=False)
-    has_future_eta = voyage.eta is not None and voyage.eta > now
+    has_future_eta = voyage.eta is not None and now < voyage.eta <= now + MAX_VOYAGE_DURATION
     is_announced = voyage.is_bound_for_port and (is_on_its_way or has_future_eta)
     if not (call or is_waiting or is_announced):
         return None
