@@ -15,7 +15,13 @@ def normalize_name(name: str) -> str:
 
 def decode_text(data: bytes) -> str:
     """Decode a text file as spreadsheets and editors save it."""
-    match = from_bytes(data, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1.0).best()
-    if match is None or "\x00" in str(match):
+    text: str | None
+    try:
+        text = data.decode("utf-8-sig")
+    except UnicodeDecodeError:
+        # Only now, because the detector can prefer Windows-1252 for short, valid UTF-8.
+        match = from_bytes(data, cp_isolation=["utf_16", "cp1252"], threshold=1.0).best()
+        text = None if match is None else str(match)
+    if text is None or "\x00" in text:
         raise InvalidInputError("This file isn’t text. Save it as CSV (UTF-8) and try again.")
-    return str(match)
+    return text
