@@ -10,6 +10,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ContactRound from 'lucide-react-native/icons/contact-round';
 import Flag from 'lucide-react-native/icons/flag';
+import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useContext } from 'react';
@@ -39,6 +40,7 @@ const MENU_ITEMS: MenuItem[] = [
   { route: 'Tapes', label: 'Tapes', icon: AudioLines },
   { route: 'Archive', label: 'Archive', icon: Archive },
   { route: 'Alerts', label: 'Alerts', icon: Bell },
+  { route: 'Map', label: 'Map', icon: MapIcon },
   { route: 'Stats', label: 'Stats', icon: ChartColumn },
   { route: 'Payroll', label: 'Payroll calendar', icon: Wallet },
   { route: 'Rules', label: 'Rules', icon: BookOpen },

@@ -1,6 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import Ship from 'lucide-react-native/icons/ship';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,6 +19,7 @@ import { SummaryBar, SummaryCard } from 'src/components/SummaryCard';
 import { Text } from 'src/components/Text';
 import { IconTile } from 'src/components/Tile';
 import { selectPayTables } from 'src/features/referenceData/referenceDataSelectors';
+import { JobShipRow } from 'src/features/ships/components/JobShipRow';
 import { useAddShift } from 'src/features/timebook/useAddShift';
 import { useAppSelector } from 'src/hooks/redux';
 import { spacing } from 'src/theme/tokens';
@@ -85,13 +85,13 @@ export function JobDetail({ board, job, withdrawalMessage }: JobDetailProps): Re
             message="This job is not in the pay tables. Add it to your timebook and pick the closest job there."
           />
         )}
-        <JobLocation job={job} />
+        <JobLocation board={board} job={job} />
       </ScrollContent>
     </Screen>
   );
 }
 
-function JobLocation({ job }: { job: Job }): ReactNode {
+function JobLocation({ board, job }: JobDetailProps): ReactNode {
   const { terminalsById } = useAppSelector(selectPayTables);
   const terminalName = terminalsById.get(job.terminalId)?.name ?? job.terminalId;
 
@@ -99,11 +99,7 @@ function JobLocation({ job }: { job: Job }): ReactNode {
     <Section title={job.vesselName ? 'Ship' : 'Where'}>
       <CardList>
         {job.vesselName ? (
-          <ListRow
-            leading={<IconTile icon={Ship} />}
-            title={job.vesselName}
-            subtitle={terminalName}
-          />
+          <JobShipRow vesselName={job.vesselName} terminalId={job.terminalId} date={board.date} />
         ) : (
           <ListRow leading={<IconTile icon={MapPin} />} title={terminalName} subtitle="No ship" />
         )}
