@@ -6,8 +6,9 @@ import { openTimebookDatabase } from 'src/features/records/timebookDatabase';
 import type { Shift } from 'src/features/records/types';
 import { createRandomDeviceKey } from 'src/testing/backup/testAccount';
 import { createInMemoryDatabases } from 'src/testing/inMemoryDatabases';
+import { createInMemoryStorage } from 'src/testing/inMemoryStorage';
 import { renderApp, TEST_PROFILE } from 'src/testing/renderApp';
-import { createInMemoryStorage, ErrorResponse, type TestPhone } from 'src/testing/testServices';
+import { ErrorResponse, type TestPhone } from 'src/testing/testServices';
 import { createShift } from 'src/testing/timebookFixtures';
 
 import { createKeyStore } from './keyStore';

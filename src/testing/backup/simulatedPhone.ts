@@ -20,7 +20,7 @@ import type { Services } from 'src/services/services';
 import { type AppStore, createStore } from 'src/store/createStore';
 
 import { createInMemoryDatabases } from '../inMemoryDatabases';
-import { createInMemoryStorage } from '../testServices';
+import { createInMemoryStorage } from '../inMemoryStorage';
 
 /** Stands between the phone and the server. `send` performs the request. */
 export type Interceptor = (request: HttpRequest, send: () => Promise<unknown>) => Promise<unknown>;
