@@ -5,23 +5,14 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 import { createServerBilling } from 'src/services/billing';
 import { createHttpClient } from 'src/services/httpClient';
 import type { RealtimeHandlers } from 'src/services/realtime';
-import type { KeyValueStorage, Services } from 'src/services/services';
+import type { Services } from 'src/services/services';
 
 import { inertPush } from './inertPush';
 import { createInMemoryDatabases } from './inMemoryDatabases';
+import { createInMemoryStorage } from './inMemoryStorage';
 import { createFakePhotoPicker, FakeImageViewer, FakeMapView } from './shipServices';
 import { createTestAudioPlayer } from './testAudioPlayer';
 import { createTestFiles } from './testFiles';
-
-export function createInMemoryStorage(): KeyValueStorage {
-  const entries = new Map<string, string>();
-  return {
-    getItem: async (key) => entries.get(key) ?? null,
-    setItem: async (key, value) => void entries.set(key, value),
-    removeItem: async (key) => void entries.delete(key),
-    getAllKeys: async () => [...entries.keys()],
-  };
-}
 
 export interface RecordedRequest {
   /** Such as `GET /profile`. */
