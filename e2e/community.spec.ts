@@ -132,3 +132,18 @@ test('scrolling loads older threads', async ({ phone, page, server }) => {
     await expect(getPostRow(page, 'Thread 0 of C')).toBeVisible({ timeout: 500 });
   }).toPass();
 });
+
+test('a long thread scrolls to the reply just sent', async ({ phone, page, server }) => {
+  const { token } = await server.createSession({ displayName: 'Avery' });
+  const postId = await createPost(server, { title: 'Long thread' }, token);
+  for (let index = 0; index < 25; index++) {
+    const body = { id: crypto.randomUUID(), body: `Reply ${index}` };
+    await server.sendRequest('POST', `/posts/${postId}/replies`, { token, body });
+  }
+  await phone.openSignedIn(`/posts/${postId}`, { displayName: 'Wren' });
+
+  await page.getByRole('textbox', { name: 'Reply' }).fill('The last word.');
+  await page.getByRole('button', { name: 'Send reply' }).click();
+
+  await expect(page.getByRole('button', { name: 'Delete your reply' })).toBeInViewport();
+});

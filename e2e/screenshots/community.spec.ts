@@ -1,4 +1,4 @@
-import type { PostPage } from 'src/api/generated';
+import type { ModerationPage, PostPage } from 'src/api/generated';
 
 import { createPost, reportContent } from '../support/community';
 import { expect, test } from '../support/fixtures';
@@ -58,7 +58,10 @@ test('moderation', async ({ phone, page, server }) => {
   const title = 'Everything that went wrong at the Pierce County gate on Tuesday night';
   const postId = await createPost(server, { title, audience: 'B' }, token);
   await reportContent(server, 'post', postId, 3);
-  await expect(page.getByText(title)).toBeVisible();
+  const photosPath = '/moderation/items?contentType=photo';
+  const photos = await server.sendRequest<ModerationPage>('GET', photosPath, { token });
+  await reportContent(server, 'photo', photos.items[0]!.contentId, 1);
+  await expect(page.getByText(/^Photo by/)).toBeVisible();
   await captureScreen(page, 'report-queue');
 
   await phone.open('/community');
@@ -85,6 +88,13 @@ test('passkeys, devices and account deletion', async ({ phone, page, server }) =
   await captureScreen(page, 'passkeys-empty');
 
   const passkeyPage = await createVirtualAuthenticator(page).openPasskeyPage('Add a passkey');
+  // The page takes its theme from the app, not from the system's setting.
+  await passkeyPage.evaluate(() => {
+    const darkScheme = matchMedia('(prefers-color-scheme: dark)');
+    darkScheme.onchange = ({ matches }) => {
+      document.documentElement.dataset.theme = matches ? 'dark' : 'light';
+    };
+  });
   await captureScreen(passkeyPage, 'passkey-page');
 
   await passkeyPage.getByRole('button', { name: 'Create passkey' }).click();

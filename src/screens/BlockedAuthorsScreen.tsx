@@ -1,7 +1,7 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
-import { type Block, useListBlocksQuery, useUnblockAuthorMutation } from 'src/api/generated';
+import { type Block, useListBlocksQuery } from 'src/api/generated';
 import { ActionRow } from 'src/components/ActionRow';
 import { CardList } from 'src/components/Card';
 import { EmptyState } from 'src/components/EmptyState';
@@ -10,6 +10,7 @@ import { Screen } from 'src/components/Screen';
 import { ScrollContent } from 'src/components/ScrollContent';
 import { Skeleton } from 'src/components/Skeleton';
 import { AuthorTile } from 'src/features/community/components/AuthorTile';
+import { useUnblockAuthorMutation } from 'src/features/moderation/blockEndpoints';
 import { formatTimeAgo } from 'src/utils/portTime';
 
 export function BlockedAuthorsScreen(): ReactNode {

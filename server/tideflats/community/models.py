@@ -2,7 +2,7 @@ import datetime as dt
 import uuid
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tideflats.core.database import Base, CreatedAt, UserForeignKey, UuidPrimaryKey
@@ -35,7 +35,11 @@ class PostRecord(Base):
     """A deleted post stays as a tombstone, with no author and no text, to hold its replies."""
 
     __tablename__ = "posts"
-    __table_args__ = (Index(None, "last_activity_at", "id"),)
+    __table_args__ = (
+        Index(None, "last_activity_at", "id"),
+        Index(None, "created_at", "id"),
+        Index(None, "is_hidden", postgresql_where=text("is_hidden")),
+    )
 
     # Chosen by the client, so a retried request creates no second row.
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
@@ -53,6 +57,10 @@ class PostRecord(Base):
 
 class ReplyRecord(Base):
     __tablename__ = "replies"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "is_hidden", postgresql_where=text("is_hidden")),
+    )
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
     post_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("posts.id"), index=True)

@@ -1,14 +1,26 @@
 """The editors' view of posts, replies and photos, and their two decisions."""
 
+import uuid
+from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import Select, Subquery, Text, func, literal, null, select, union_all, update
+from sqlalchemy import (
+    CompoundSelect,
+    Select,
+    func,
+    literal,
+    null,
+    select,
+    union,
+    union_all,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tideflats.accounts.models import User
 from tideflats.community.cursors import PAGE_SIZE, build_cursor_condition, encode_cursor
 from tideflats.community.models import ContentType, PostRecord, ReplyRecord, ReportRecord
-from tideflats.community.reports import CONTENT_TABLES, MODERATION_TAG, load_content
+from tideflats.community.reports import CONTENT_TABLES, MODERATION_TAG, ContentTable, load_content
 from tideflats.community.schemas import (
     DEFAULT_AUTHOR_NAME,
     ContentReference,
@@ -24,48 +36,58 @@ from tideflats.vessels.photos.service import PHOTOS_TAG, delete_photo
 _IS_OPEN = ReportRecord.reviewed_at.is_(None)
 
 
-def _select_content(content_type: ContentType, *, is_reported: bool) -> Select[*tuple[Any, ...]]:
-    """Select the columns that the three content types share."""
+def _select_queued_ids(table: ContentTable) -> CompoundSelect[uuid.UUID | None]:
+    """Hidden content stays in the queue even if its reporters have deleted their accounts."""
+    return union(
+        select(table.report_column).where(table.report_column.is_not(None), _IS_OPEN),
+        select(table.model.id).where(table.model.is_hidden),
+    )
+
+
+def _select_page(
+    content_type: ContentType, *, is_reported: bool, cursor: str | None
+) -> Select[*tuple[Any, ...]]:
+    """Select the newest rows of one content type, with the same columns for every type."""
     table = CONTENT_TABLES[content_type]
     model = table.model
     reasons = select(func.array_agg(ReportRecord.reason)).where(
         table.report_column == model.id, _IS_OPEN
     )
-    statement = select(
-        literal(content_type.value).label("content_type"),
-        model.id.label("content_id"),
-        model.created_at,
-        model.is_hidden,
-        func.coalesce(User.display_name, DEFAULT_AUTHOR_NAME).label("author_name"),
-        reasons.scalar_subquery().label("reasons"),
-    ).join_from(model, User, User.id == model.user_id)
-    if not is_reported:
-        return statement
-    # Hidden content stays in the queue even if its reporters have deleted their accounts.
-    return statement.where(
-        model.is_hidden | model.id.in_(select(table.report_column).where(_IS_OPEN))
+    statement = (
+        select(model.id, model.created_at, model.is_hidden, User.display_name)
+        .add_columns(reasons.scalar_subquery().label("reasons"))
+        .join_from(model, User, User.id == model.user_id)
+        .where(build_cursor_condition(cursor, model.created_at, model.id))
+        .order_by(model.created_at.desc(), model.id.desc())
+        .limit(PAGE_SIZE + 1)
     )
+    if is_reported:
+        statement = statement.where(model.id.in_(_select_queued_ids(table)))
 
-
-def _select_items(*, is_reported: bool) -> Subquery:
-    posts = _select_content(ContentType.POST, is_reported=is_reported).add_columns(
-        PostRecord.title, PostRecord.body, PostRecord.audience, null().label("media_key")
-    )
-    replies = (
-        _select_content(ContentType.REPLY, is_reported=is_reported)
-        .add_columns(PostRecord.title, ReplyRecord.body, PostRecord.audience, literal(None, Text))
-        .join(PostRecord, PostRecord.id == ReplyRecord.post_id)
-    )
-    photos = (
-        _select_content(ContentType.PHOTO, is_reported=is_reported)
-        .add_columns(VesselRecord.name, literal(""), null(), ShipPhotoRecord.image_key)
-        .join(VesselRecord, VesselRecord.id == ShipPhotoRecord.vessel_id)
-    )
-    return union_all(posts, replies, photos).subquery()
+    no_image = null().label("image_key")
+    match content_type:
+        case ContentType.POST:
+            return statement.add_columns(
+                PostRecord.title, PostRecord.body, PostRecord.audience, no_image
+            )
+        case ContentType.REPLY:
+            return statement.join(PostRecord, PostRecord.id == ReplyRecord.post_id).add_columns(
+                PostRecord.title, ReplyRecord.body, PostRecord.audience, no_image
+            )
+        case ContentType.PHOTO:
+            return statement.join(
+                VesselRecord, VesselRecord.id == ShipPhotoRecord.vessel_id
+            ).add_columns(
+                VesselRecord.name.label("title"),
+                literal("").label("body"),
+                null().label("audience"),
+                ShipPhotoRecord.image_key,
+            )
 
 
 async def count_reported_items(db: AsyncSession) -> int:
-    return await db.scalar(select(func.count()).select_from(_select_items(is_reported=True))) or 0
+    queued_ids = union_all(*(_select_queued_ids(table) for table in CONTENT_TABLES.values()))
+    return await db.scalar(select(func.count()).select_from(queued_ids.subquery())) or 0
 
 
 async def list_items(
@@ -73,38 +95,34 @@ async def list_items(
     db: AsyncSession,
     *,
     is_reported: bool,
-    content_type: ContentType | None,
+    content_types: Iterable[ContentType],
     cursor: str | None,
 ) -> ModerationPage:
-    columns = _select_items(is_reported=is_reported).c
-    statement = (
-        select(*columns)
-        .where(build_cursor_condition(cursor, columns.created_at, columns.content_id))
-        .order_by(columns.created_at.desc(), columns.content_id.desc())
-        .limit(PAGE_SIZE + 1)
-    )
-    if content_type:
-        statement = statement.where(columns.content_type == content_type.value)
-    rows = (await db.execute(statement)).all()
-    items = [
-        ModerationItem(
-            content_type=row.content_type,
-            content_id=row.content_id,
-            author_name=row.author_name,
-            title=row.title,
-            body=row.body,
-            photo_url=row.media_key and context.media.create_signed_url(row.media_key),
-            audience=row.audience,
-            created_at=row.created_at,
-            is_hidden=row.is_hidden,
-            report_count=len(row.reasons or []),
-            reasons=sorted(set(row.reasons or [])),
-        )
-        for row in rows[:PAGE_SIZE]
-    ]
-    has_more = len(rows) > PAGE_SIZE
-    next_cursor = encode_cursor(items[-1].created_at, items[-1].content_id) if has_more else None
-    return ModerationPage(items=items, next_cursor=next_cursor)
+    """Merge one page of each content type, so that each query can stop early on its index."""
+    items = []
+    for content_type in content_types:
+        rows = await db.execute(_select_page(content_type, is_reported=is_reported, cursor=cursor))
+        items += [
+            ModerationItem(
+                content_type=content_type,
+                content_id=row.id,
+                author_name=row.display_name or DEFAULT_AUTHOR_NAME,
+                title=row.title,
+                body=row.body,
+                photo_url=row.image_key and context.media.create_signed_url(row.image_key),
+                audience=row.audience,
+                created_at=row.created_at,
+                is_hidden=row.is_hidden,
+                report_count=len(row.reasons or []),
+                reasons=sorted(set(row.reasons or [])),
+            )
+            for row in rows
+        ]
+    items.sort(key=lambda item: (item.created_at, item.content_id), reverse=True)
+    page = items[:PAGE_SIZE]
+    has_more = len(items) > PAGE_SIZE
+    next_cursor = encode_cursor(page[-1].created_at, page[-1].content_id) if has_more else None
+    return ModerationPage(items=page, next_cursor=next_cursor)
 
 
 async def restore_content(db: AsyncSession, reference: ContentReference) -> None:

@@ -108,8 +108,9 @@ async def list_moderation_items(
     cursor: Cursor = None,
 ) -> ModerationPage:
     """Posts, replies and photos of every class, newest first."""
+    content_types = [content_type] if content_type else list(ContentType)
     return await moderation.list_items(
-        context, db, is_reported=is_reported, content_type=content_type, cursor=cursor
+        context, db, is_reported=is_reported, content_types=content_types, cursor=cursor
     )
 
 

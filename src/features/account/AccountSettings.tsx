@@ -27,7 +27,7 @@ export function AccountSettings(): ReactNode {
         <ListRow
           leading={<IconTile icon={Smartphone} />}
           title="Signed-in devices"
-          subtitle="Sign out a phone you no longer have"
+          subtitle="Phones and browsers using your account"
           onPress={() => navigation.navigate('Devices')}
         />
         <ListRow

@@ -40,6 +40,14 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_posts_last_activity_at_id"), "posts", ["last_activity_at", "id"], unique=False
     )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_is_hidden"),
+        "posts",
+        ["is_hidden"],
+        unique=False,
+        postgresql_where=sa.text("is_hidden"),
+    )
     op.create_index(op.f("ix_posts_user_id"), "posts", ["user_id"], unique=False)
     op.create_table(
         "replies",
@@ -61,6 +69,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_replies")),
     )
     op.create_index(op.f("ix_replies_post_id"), "replies", ["post_id"], unique=False)
+    op.create_index(op.f("ix_replies_created_at_id"), "replies", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_replies_is_hidden"),
+        "replies",
+        ["is_hidden"],
+        unique=False,
+        postgresql_where=sa.text("is_hidden"),
+    )
     op.create_index(op.f("ix_replies_user_id"), "replies", ["user_id"], unique=False)
     op.create_table(
         "reports",

@@ -28,7 +28,7 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    15px/1.45 system-ui,
+    15px/1.45 -apple-system, Roboto, system-ui,
     sans-serif;
 }
 

@@ -11,7 +11,7 @@ const CEREMONY_KINDS = {
   registration: {
     title: 'Add a passkey',
     description:
-      'Next time, sign in with your face, fingerprint or screen lock. No code to wait for.',
+      'Next time, sign in with your face, fingerprint or screen lock.',
     continueLabel: 'Create passkey',
     returnLabel: 'Not now',
     requestCredential: createCredential,

@@ -1,9 +1,11 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
-import { type ContentReference, useBlockAuthorMutation } from 'src/api/generated';
+import type { ContentReference } from 'src/api/generated';
 import { ActionRow } from 'src/components/ActionRow';
 import { IconTile } from 'src/components/Tile';
+
+import { useBlockAuthorMutation } from '../blockEndpoints';
 
 interface BlockAuthorRowProps {
   content: ContentReference;
