@@ -88,7 +88,7 @@ test('archive', async ({ phone, page }) => {
   await captureScreen(page, 'archive');
 
   await page.getByLabel('Ship, job or words on a tape').fill('ever kestrel');
-  await expect(page.getByText('EVER KESTREL', { exact: true }).first()).toBeVisible();
+  await expect(page.getByText('Ever Kestrel', { exact: true }).first()).toBeVisible();
   await captureScreen(page, 'archive-search');
 
   await page.getByRole('radio', { name: 'Any date' }).click();

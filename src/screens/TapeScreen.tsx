@@ -44,25 +44,23 @@ export function TapeScreen({ navigation, route }: RootScreenProps<'Tape'>): Reac
     );
   }
 
-  const header = (
-    <Column gap="md">
-      <StaleBanner query={query} subject="Transcript" />
-      <Text color="textMuted" style={styles.subtitle}>
-        {formatTapeDispatch(tape, today)}
-      </Text>
-    </Column>
-  );
-
   return (
     <Screen
       title={formatTapeTitle(tape)}
       footer={<PlayerControls tape={tape} startMs={startMs ?? 0} />}
     >
-      <Transcript tape={tape} startMs={startMs} header={header} />
+      <Column gap="sm" style={styles.header}>
+        <StaleBanner query={query} subject="Transcript" />
+        <Text color="textMuted" maxFontSizeMultiplier={1.3} style={styles.subtitle}>
+          {formatTapeDispatch(tape, today)}
+        </Text>
+      </Column>
+      <Transcript tape={tape} startMs={startMs} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  subtitle: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  subtitle: { paddingHorizontal: spacing.md },
 });

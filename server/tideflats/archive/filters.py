@@ -4,10 +4,10 @@ import datetime as dt
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, cast, func
+from sqlalchemy.dialects.postgresql import TSQUERY
 
 from tideflats.archive.schemas import ArchiveItemType
-from tideflats.boards.models import JobRecord
 
 # The stored vectors use the same configuration.
 TEXT_SEARCH_CONFIGURATION = "english"
@@ -27,18 +27,17 @@ class ArchiveFilter:
     def create_any_word_query(self) -> ColumnElement[Any]:
         return self._create_query("|")
 
+    def create_board_query(self) -> ColumnElement[Any]:
+        """Matches the row of board_search that has the job code and all the words."""
+        job_query = cast(_quote_lexeme(f"job={self.job_code or ''}"), TSQUERY)
+        return job_query.op("&&")(self.create_all_words_query()) if self.words else job_query
+
     def _create_query(self, operator: str) -> ColumnElement[Any]:
-        """Words are quoted, so none acts as an operator. The last one matches as a prefix."""
-        escaped_words = (word.replace("\\", " ").replace("'", "''") for word in self.words)
-        expression = f" {operator} ".join(f"'{word}'" for word in escaped_words)
+        """The last word matches as a prefix, because it may still be being typed."""
+        expression = f" {operator} ".join(map(_quote_lexeme, self.words))
         return func.to_tsquery(TEXT_SEARCH_CONFIGURATION, f"{expression}:*")
 
 
-def create_search_vector(text: SQLColumnExpression[str]) -> ColumnElement[Any]:
-    return func.to_tsvector(TEXT_SEARCH_CONFIGURATION, text)
-
-
-# The same columns as in the trigger that fills board_search.
-JOB_LINE_TEXT = func.concat_ws(
-    " · ", JobRecord.title, JobRecord.job_code, JobRecord.vessel_name, JobRecord.note
-)
+def _quote_lexeme(text: str) -> str:
+    """Keeps `text` from acting as tsquery syntax."""
+    return "'{}'".format(text.replace("\\", " ").replace("'", "''"))

@@ -1,30 +1,31 @@
 import datetime as dt
 import uuid
 
-from sqlalchemy import ForeignKey, Index, Text
-from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tideflats.core.database import Base
 from tideflats.core.enums import DispatchSession
 
-# A pending list would be scanned by every search, and these tables take few writes.
-_GIN_OPTIONS = {"fastupdate": "off"}
-
 
 class BoardSearchRecord(Base):
-    """The searchable words of a final board. A trigger on board_jobs writes it."""
+    """The words of a final board's lines. A trigger on board_jobs writes the rows.
+
+    A board has a row for each of its job codes, and one with the code "" for all of its lines.
+    `search_vector` also holds the lexeme `job=<code>`, so the index alone answers a search.
+    """
 
     __tablename__ = "board_search"
     __table_args__ = (
-        Index(None, "search_vector", postgresql_using="gin", postgresql_with=_GIN_OPTIONS),
-        Index(None, "job_codes", postgresql_using="gin", postgresql_with=_GIN_OPTIONS),
+        # A pending list would be scanned by every search, and the table takes few writes.
+        Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
     )
 
     board_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("boards.id", ondelete="CASCADE"), primary_key=True
     )
-    job_codes: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    job_code: Mapped[str] = mapped_column(primary_key=True)
     search_vector: Mapped[str] = mapped_column(TSVECTOR)
 
 

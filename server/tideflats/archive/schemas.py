@@ -21,10 +21,23 @@ class TextSegment(ApiModel):
     is_match: bool
 
 
-class Excerpt(ApiModel):
-    """A line of a board or of a transcript."""
+class ExcerptFieldType(StrEnum):
+    JOB_TITLE = "jobTitle"
+    JOB_CODE = "jobCode"
+    SHIP = "ship"
+    NOTE = "note"
+    SPEECH = "speech"
 
+
+class ExcerptField(ApiModel):
+    type: ExcerptFieldType
     segments: list[TextSegment]
+
+
+class Excerpt(ApiModel):
+    """A line of a board or of a transcript. A job's code and note are given only if they match."""
+
+    fields: list[ExcerptField]
     headcount: int | None = None
     start_ms: int | None = None
 
@@ -38,7 +51,7 @@ class ArchiveItem(ApiModel):
     headcount: int | None = None
     duration_ms: int | None = None
     excerpts: list[Excerpt] = Field(
-        default=[], description="The best matches; without a search, the ships or the first line."
+        default=[], description="The best matches; without a search, the ships or the first lines."
     )
 
 

@@ -11,19 +11,22 @@ down_revision = "0005"
 CREATE_INDEX_FUNCTION = """
 CREATE FUNCTION index_final_boards() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    INSERT INTO board_search (board_id, job_codes, search_vector)
+    INSERT INTO board_search (board_id, job_code, search_vector)
     SELECT
         board_id,
-        array_remove(array_agg(DISTINCT job_code), NULL),
-        strip(to_tsvector(
-            'english', string_agg(concat_ws(' ', title, job_code, vessel_name, note), ' ')
-        ))
-    FROM inserted_jobs JOIN boards ON boards.id = board_id
-    WHERE boards.kind = 'final'
-    GROUP BY board_id
-    ON CONFLICT (board_id) DO UPDATE SET
-        job_codes = board_search.job_codes || excluded.job_codes,
-        search_vector = board_search.search_vector || excluded.search_vector;
+        coalesce(job_code, ''),
+        array_to_tsvector(ARRAY[concat('job=', job_code)])
+            || strip(to_tsvector('english', string_agg(line_text, ' ')))
+    FROM (
+        SELECT board_id, job_code, concat_ws(' ', title, job_code, vessel_name, note) AS line_text
+        FROM inserted_jobs JOIN boards ON boards.id = board_id
+        WHERE boards.kind = 'final'
+    ) AS lines
+    GROUP BY GROUPING SETS ((board_id), (board_id, job_code))
+    -- Lines without a code are only in the row of the whole board.
+    HAVING job_code IS NOT NULL OR grouping(job_code) = 1
+    ON CONFLICT (board_id, job_code) DO UPDATE
+        SET search_vector = board_search.search_vector || excluded.search_vector;
     RETURN NULL;
 END
 $$
@@ -92,20 +95,12 @@ def upgrade() -> None:
     op.create_table(
         "board_search",
         sa.Column("board_id", sa.Uuid(), nullable=False),
-        sa.Column("job_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("job_code", sa.Text(), nullable=False),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.ForeignKeyConstraint(
             ["board_id"], ["boards.id"], name=op.f("fk_board_search_board_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("board_id", name=op.f("pk_board_search")),
-    )
-    op.create_index(
-        op.f("ix_board_search_job_codes"),
-        "board_search",
-        ["job_codes"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
+        sa.PrimaryKeyConstraint("board_id", "job_code", name=op.f("pk_board_search")),
     )
     op.create_index(
         op.f("ix_board_search_search_vector"),

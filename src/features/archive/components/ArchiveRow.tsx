@@ -5,7 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ArchiveItem, Excerpt, TextSegment } from 'src/api/generated';
+import type { ArchiveItem } from 'src/api/generated';
 import { HighlightedText } from 'src/components/HighlightedText';
 import { Icon } from 'src/components/Icon';
 import { Column, Row } from 'src/components/Stack';
@@ -16,14 +16,13 @@ import { formatPlaybackTime } from 'src/features/tapes/tapeText';
 import { spacing } from 'src/theme/tokens';
 import { formatCount } from 'src/utils/text';
 
-function getExcerptSegments({ segments, headcount }: Excerpt): TextSegment[] {
-  return headcount === null ? segments : [{ text: `${headcount} × `, isMatch: false }, ...segments];
-}
+import { listExcerptSegments } from '../excerpts';
 
 export function ArchiveRow({ item }: { item: ArchiveItem }): ReactNode {
   const navigation = useNavigation();
   const isTape = item.type === 'tape';
-  const hasMatch = item.excerpts.some(({ segments }) => segments.some(({ isMatch }) => isMatch));
+  const excerpts = item.excerpts.map(listExcerptSegments);
+  const hasMatch = excerpts.flat().some((segment) => segment.isMatch);
 
   function openItem(): void {
     const startMs = (hasMatch && item.excerpts[0]?.startMs) || undefined;
@@ -43,13 +42,13 @@ export function ArchiveRow({ item }: { item: ArchiveItem }): ReactNode {
               : formatCount(item.headcount ?? 0, 'job')}
           </Text>
         </Row>
-        {item.excerpts.slice(0, hasMatch ? undefined : 1).map((excerpt, index) => (
+        {excerpts.slice(0, hasMatch ? undefined : 1).map((segments, index) => (
           <HighlightedText
             key={index}
             variant="caption"
             color="textMuted"
             numberOfLines={hasMatch ? undefined : 2}
-            segments={getExcerptSegments(excerpt)}
+            segments={segments}
             style={styles.excerpt}
           />
         ))}

@@ -85,7 +85,7 @@ function LiftEntries({ matches, query }: { matches: LiftListMatches; query: stri
                 </Tile>
               }
               title={lastName}
-              titleBadge={isShortStatus && <Pill tone="accent" label={status} />}
+              titleBadge={isShortStatus && <Pill label={status} />}
               subtitle={joinDetails(workNumber, className, !isShortStatus && status)}
             />
           );

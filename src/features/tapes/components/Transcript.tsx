@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import Captions from 'lucide-react-native/icons/captions';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Cue, Tape } from 'src/api/generated';
@@ -25,10 +25,9 @@ interface TranscriptProps {
   tape: Tape;
   /** The line to mark until the tape is in the player. */
   startMs: number | undefined;
-  header: ReactElement;
 }
 
-export function Transcript({ tape, startMs, header }: TranscriptProps): ReactNode {
+export function Transcript({ tape, startMs }: TranscriptProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<Cue>>(null);
@@ -54,7 +53,6 @@ export function Transcript({ tape, startMs, header }: TranscriptProps): ReactNod
       <ListContent
         ref={listRef}
         data={tape.cues}
-        ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState
             icon={Captions}
