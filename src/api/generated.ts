@@ -2129,12 +2129,18 @@ export type EditorGrant = {
   email: string;
 };
 export type ArchiveItemType = "board" | "tape";
+export type ExcerptFieldType =
+  "jobTitle" | "jobCode" | "ship" | "note" | "speech";
 export type TextSegment = {
   text: string;
   isMatch: boolean;
 };
-export type Excerpt = {
+export type ExcerptField = {
+  type: ExcerptFieldType;
   segments: TextSegment[];
+};
+export type Excerpt = {
+  fields: ExcerptField[];
   headcount: number | null;
   startMs: number | null;
 };
@@ -2147,7 +2153,7 @@ export type ArchiveItem = {
   kind: BoardKind;
   headcount: number | null;
   durationMs: number | null;
-  /** The best matches; without a search, the ships or the first line. */
+  /** The best matches; without a search, the ships or the first lines. */
   excerpts: Excerpt[];
 };
 export type ArchivePage = {
