@@ -85,3 +85,17 @@ test('a plan that changes on the server shows with no reload', async ({ phone, p
 
   await expect(page.getByText('Trial ended')).toBeVisible();
 });
+
+test('a failure of the fake store shows an error and changes nothing', async ({ phone, page }) => {
+  await phone.openSignedIn('/extra');
+  await page.getByRole('switch', { name: 'Billing fails' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Open the menu' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Manage plan/ }).click();
+
+  await page.getByRole('button', { name: 'Get the annual plan' }).click();
+
+  await expect(page.getByText(/^The store could not be reached/).last()).toBeVisible();
+  await expect(page.getByText('0 of 14 free shifts used', { exact: true })).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { formatInteger } from './text';
 export const MINUTES_PER_HOUR = 60;
 
 const CLOCK_PATTERN = /^(\d*):([0-5]\d)(?::00)?$/;
-const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)$/;
 
 /** Reads "8", "8.5", "8,5" or "8:30" as whole minutes. Returns null for any other text. */
 export function parseHours(text: string): number | null {

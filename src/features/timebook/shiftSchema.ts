@@ -11,6 +11,7 @@ export const MAX_OT_HOURS = 8;
 export const MIN_SHIFT_DATE = '1950-01-01';
 const MAX_VESSEL_NAME_LENGTH = 100;
 const MAX_NOTES_LENGTH = 500;
+const MAX_QUOTED_LENGTH = 40;
 const MIN_BASE_RATE_CENTS = 100;
 const MAX_BASE_RATE_CENTS = 50_000;
 
@@ -41,6 +42,12 @@ export function getShiftKey({ date, shiftType }: Pick<Shift, 'date' | 'shiftType
 
 export function describeDuplicate({ date, shiftType }: Pick<Shift, 'date' | 'shiftType'>): string {
   return `You already have a ${shiftType} shift on ${formatDateWithYear(date)}.`;
+}
+
+/** A value for an error message. A cell of a file can be of any length. */
+function quoteValue(value: unknown): string {
+  const text = String(value);
+  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 }
 
 function createMinutesSchema(maxHours: number, message: string, emptyMinutes?: number) {
@@ -92,7 +99,7 @@ export function createShiftSchema({ tables, today, existingKeys }: ShiftSchemaOp
       z.refine(isPlainDate, {
         abort: true,
         error: ({ input }) =>
-          input ? `“${String(input)}” is not a date. Write it like 3/25/2026.` : 'Enter a date.',
+          input ? `${quoteValue(input)} is not a date. Write it like 3/25/2026.` : 'Enter a date.',
       }),
       z.refine((date) => date <= maxDate, 'The date can’t be later than tomorrow.'),
       z.refine((date) => date >= MIN_SHIFT_DATE, 'The date can’t be before 1950.'),
@@ -101,7 +108,7 @@ export function createShiftSchema({ tables, today, existingKeys }: ShiftSchemaOp
     jobCode: z.string().check(
       z.refine((code) => tables.jobCodesByCode.has(code), {
         error: ({ input }) =>
-          input ? `“${String(input)}” is not in the job list.` : 'Pick a job.',
+          input ? `${quoteValue(input)} is not in the job list.` : 'Pick a job.',
       }),
     ),
     terminalId: z.string(),

@@ -4,14 +4,16 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { Button } from 'src/components/Button';
 import { CardSegment } from 'src/components/Card';
 import { EmptyState } from 'src/components/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from 'src/components/FloatingButton';
 import { ListContent } from 'src/components/ScrollContent';
 import { SearchField } from 'src/components/SearchField';
 import { ShortcutRow } from 'src/components/ShortcutRow';
-import { Column } from 'src/components/Stack';
+import { Column, Row } from 'src/components/Stack';
 import { Text } from 'src/components/Text';
 import { DuplicateShiftPrompt } from 'src/features/backup/components/DuplicateShiftPrompt';
 import { RestoreBanner } from 'src/features/backup/components/RestoreBanner';
@@ -70,17 +72,30 @@ export function TimebookList(): ReactNode {
     [matches, allWeeks, tables],
   );
 
+  const isSearching = isSearchFocused || searchText !== '';
+
+  function cancelSearch(): void {
+    Keyboard.dismiss();
+    setIsSearchFocused(false);
+    setSearchText('');
+  }
+
   // The overview makes way for the results, which the keyboard would otherwise cover.
   const header = (
     <Column gap="md">
-      {!isSearchFocused && searchText === '' && <TimebookOverview />}
-      <SearchField
-        placeholder="Search by job, ship or note"
-        value={searchText}
-        onChangeText={setSearchText}
-        onFocus={() => setIsSearchFocused(true)}
-        onBlur={() => setIsSearchFocused(false)}
-      />
+      {!isSearching && <TimebookOverview />}
+      <Row gap="xs">
+        <Column fill>
+          <SearchField
+            placeholder="Search by job, ship or note"
+            value={searchText}
+            onChangeText={setSearchText}
+            onFocus={() => setIsSearchFocused(true)}
+            onBlur={() => setIsSearchFocused(false)}
+          />
+        </Column>
+        {isSearching && <Button variant="plain" isCompact label="Cancel" onPress={cancelSearch} />}
+      </Row>
       {matches?.length ? (
         <Text variant="caption" color="textMuted" aria-live="polite">
           {joinDetails(formatCount(matches.length, 'shift'), formatTotals(sumShifts(matches)))}
@@ -102,7 +117,7 @@ export function TimebookList(): ReactNode {
           icon={SearchX}
           title="No shifts match"
           message="Try a job, a terminal, a ship or a word from a note."
-          secondaryAction={{ label: 'Show all shifts', onPress: () => setSearchText('') }}
+          secondaryAction={{ label: 'Show all shifts', onPress: cancelSearch }}
         />
       }
       renderItem={({ item }) =>
