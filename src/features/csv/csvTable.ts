@@ -8,6 +8,9 @@ import { unescapeFormula } from './formulaEscape';
 
 export const MAX_CSV_ROWS = 50_000;
 
+/** Empty rows included, so that a double-spaced file of `MAX_CSV_ROWS` fits. */
+const MAX_RECORD_COUNT = 3 * MAX_CSV_ROWS;
+
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 50;
 const TOTAL_PATTERN = /^(grand )?totals?:?$/i;
@@ -89,6 +92,13 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(quotedCellPattern, '$1$2');
 }
 
+/** A spreadsheet can write a million empty rows after the data, which take long to parse. */
+function removeTrailingEmptyRows(text: string, delimiter: string): string {
+  let index = text.length - 1;
+  while (text[index] === delimiter || text[index] === '\n') index -= 1;
+  return text.slice(0, index + 1);
+}
+
 function countLines(cells: readonly string[]): number {
   return cells.join('').split('\n').length;
 }
@@ -145,7 +155,9 @@ export function readCsvTable(fileText: string): CsvTable {
   const rows: CsvRow[] = [];
   let rowReader: ReturnType<typeof createRowReader> | undefined;
   let line = lineIndex + 1;
-  Papa.parse<string[]>(removeSpacesBeforeQuotes(text.slice(titleLength), delimiter), {
+  let recordCount = 0;
+  const tableText = removeTrailingEmptyRows(text.slice(titleLength), delimiter);
+  Papa.parse<string[]>(removeSpacesBeforeQuotes(tableText, delimiter), {
     delimiter,
     newline: '\n',
     step: ({ data: record, errors }) => {
@@ -158,7 +170,8 @@ export function readCsvTable(fileText: string): CsvTable {
       const row = rowReader?.readRow(record, line);
       rowReader ??= createRowReader(record);
       if (row) rows.push(row);
-      if (rows.length > MAX_CSV_ROWS) {
+      recordCount += 1;
+      if (rows.length > MAX_CSV_ROWS || recordCount > MAX_RECORD_COUNT) {
         throw new CsvFileError(
           `This file has over ${formatInteger(MAX_CSV_ROWS)} rows. Split it and import each part.`,
         );

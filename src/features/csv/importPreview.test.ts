@@ -26,6 +26,7 @@ describe('layout', () => {
     ['tabs', ['date\tshift\tjob_code\thours', '2026-03-02\tDay\tX\t8:30']],
     ['a title and empty rows', ['My "hours', '', HEADER, ',,,,', '2026-03-02,Day,X,,,8.5', '']],
     ['a space before a quoted cell', ['shift, date, job, hours', 'day, "Mar 2, 2026", x, 8.5']],
+    ['200,000 empty rows at its end', [HEADER, '2026-03-02,Day,X,,,8.5', ',,,\n'.repeat(200_000)]],
     ['a row of totals', [HEADER, '2026-03-02,Day,X,,,8.5', 'Total,,,,,8.5']],
     ['a repeated header', [HEADER, '2026-03-02,Day,X,,,8.5', HEADER]],
   ])('a file with %s gives its one shift', (_name, lines) => {
