@@ -27,7 +27,10 @@ test('acceptance check 3: a shift of an editor’s code X grosses $475.00, after
     otMultiplierMillionths: 1_500_000,
   };
   const body = { code: 'X', title: 'Example job', standardMinutes: 480, standardOtMinutes: 0 };
-  await server.sendRequest('POST', '/job-codes', { token, body: { ...body, rates: [rate] } });
+  await server.sendRequest('POST', '/job-codes', {
+    token,
+    body: { ...body, isRetired: false, rates: [rate] },
+  });
   // Today may be a paid holiday.
   await phone.openSignedIn('/timebook', { isHolidayPayEnabled: false });
 

@@ -4,6 +4,10 @@ import { formatCount, joinDetails } from 'src/utils/text';
 
 import type { ShiftTotals } from './pricedShifts';
 
+export function formatPayAmount(amountCents: number | null | undefined): string {
+  return typeof amountCents === 'number' ? formatMoney(amountCents) : 'No rate';
+}
+
 /** "26 h · $1,748.53". It says so when a shift's pay is missing from the amount. */
 export function formatTotals(totals: ShiftTotals): string {
   const { shiftCount, unratedShiftCount } = totals;

@@ -12,18 +12,29 @@ import { getPayPeriod } from 'src/features/pay/payPeriods';
 import { selectPayTables } from 'src/features/referenceData/referenceDataSelectors';
 import { useAppSelector } from 'src/hooks/redux';
 import { useTheme } from 'src/theme/theme';
-import { spacing } from 'src/theme/tokens';
+import { type ColorName, spacing } from 'src/theme/tokens';
 import { formatMoney, formatWholeDollars } from 'src/utils/money';
 import { formatDate, type PlainDate } from 'src/utils/plainDate';
 import { joinDetails } from 'src/utils/text';
 
 import type { PayrollMonth } from '../payrollMonth';
 
+interface CellAmountProps {
+  amountCents: number | null | undefined;
+  color: ColorName;
+}
+
 /** "$574", or "$1.7k" where the full amount would not fit a day's cell. */
-function formatCellAmount(amountCents: number): string {
-  return amountCents < 99_950
-    ? formatWholeDollars(amountCents)
-    : `$${(amountCents / 100_000).toFixed(1)}k`;
+function CellAmount({ amountCents, color }: CellAmountProps): ReactNode {
+  if (!amountCents) return null;
+
+  return (
+    <Text variant="small" color={color} maxFontSizeMultiplier={1} style={styles.amount}>
+      {amountCents < 99_950
+        ? formatWholeDollars(amountCents)
+        : `$${(amountCents / 100_000).toFixed(1)}k`}
+    </Text>
+  );
 }
 
 interface PayrollGridProps extends PayrollMonth {
@@ -42,15 +53,17 @@ export function PayrollGrid(props: PayrollGridProps): ReactNode {
 
   function renderMarker(date: PlainDate): ReactNode {
     const grossCents = findPayday(date)?.totals.grossCents;
+    const holidayPay = findHoliday(date);
     return (
       <>
         {grossCents === 0 && <ColorDot color={colors.success} size={6} />}
-        {grossCents ? (
-          <Text variant="small" color="success" maxFontSizeMultiplier={1} style={styles.amount}>
-            {formatCellAmount(grossCents)}
-          </Text>
-        ) : null}
-        {findHoliday(date) && <Icon icon={Star} size={12} color="warning" />}
+        <CellAmount amountCents={grossCents} color="success" />
+        {holidayPay && (
+          <Row>
+            <Icon icon={Star} size={10} color="warning" />
+            <CellAmount amountCents={holidayPay.amountCents} color="warning" />
+          </Row>
+        )}
       </>
     );
   }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from 'src/components/ListRow';
 import { formatDateRange } from 'src/features/pay/payPeriods';
+import { AmountRow } from 'src/features/timebook/components/AmountRow';
 import { DateTile } from 'src/features/timebook/components/DateTile';
-import { RowAmount } from 'src/features/timebook/components/RowAmount';
 import { formatWorkload } from 'src/features/timebook/formatTotals';
 import { getMaxShiftDate } from 'src/features/timebook/shiftSchema';
 import { useAddShift } from 'src/features/timebook/useAddShift';
@@ -18,48 +18,53 @@ export function PaydayRow({ payday, onPress }: { payday: Payday; onPress: () => 
   const difference = stub && describeStubDifference(stub.grossCents, totals.grossCents);
 
   return (
-    <ListRow
-      leading={<DateTile date={date} />}
+    <AmountRow
+      date={date}
       title={formatDateRange(workRange, date)}
       subtitle={totals.shiftCount > 0 ? formatWorkload(totals) : 'No shifts logged'}
-      trailing={
-        <RowAmount
-          amountCents={totals.grossCents}
-          caption={difference?.label ?? 'Expected'}
-          captionColor={difference?.tone}
-        />
-      }
+      amountCents={totals.grossCents}
+      caption={difference?.label ?? 'Expected'}
+      captionColor={difference?.tone}
       onPress={onPress}
     />
   );
 }
 
-export function HolidayRow({ holiday, status, amountCents, draft }: HolidayPay): ReactNode {
-  const addShift = useAddShift();
-  const canBeLogged = holiday.date <= getMaxShiftDate(useToday());
-  const paidHours = `${formatHoursWithUnit(holiday.payMinutes)} of holiday pay`;
-  const subtitles = {
-    earned: paidHours,
-    estimated: canBeLogged ? 'Log it to add it to your pay' : paidHours,
-    unpaid: 'Holiday rate if you work; no holiday pay',
-    disabled: 'Holiday pay is off in Settings',
-  };
+const UNPAID_SUBTITLES = {
+  unpaid: 'Holiday rate if you work; no holiday pay',
+  disabled: 'Holiday pay is off in Settings',
+};
 
+export function HolidayRow({ holiday, status, amountCents, draft }: HolidayPay): ReactNode {
+  const { date, name, payMinutes } = holiday;
+  const addShift = useAddShift();
+  const today = useToday();
+
+  if (status === 'unpaid' || status === 'disabled') {
+    return (
+      <ListRow
+        leading={<DateTile date={date} />}
+        title={name}
+        subtitle={UNPAID_SUBTITLES[status]}
+      />
+    );
+  }
+
+  const isEarned = status === 'earned';
+  const canBeLogged = !isEarned && date <= getMaxShiftDate(today);
   return (
-    <ListRow
-      leading={<DateTile date={holiday.date} />}
-      title={holiday.name}
-      subtitle={subtitles[status]}
-      trailing={
-        (status === 'earned' || status === 'estimated') && (
-          <RowAmount
-            amountCents={amountCents}
-            caption={status === 'earned' ? 'Earned' : 'Estimated'}
-            captionColor={status === 'earned' ? 'success' : undefined}
-          />
-        )
+    <AmountRow
+      date={date}
+      title={name}
+      subtitle={
+        canBeLogged
+          ? 'Log it to add it to your pay'
+          : `${formatHoursWithUnit(payMinutes)} of holiday pay`
       }
-      onPress={status === 'estimated' && canBeLogged ? () => addShift(draft) : undefined}
+      amountCents={amountCents}
+      caption={isEarned ? 'Earned' : 'Estimated'}
+      captionColor={isEarned ? 'success' : undefined}
+      onPress={canBeLogged ? () => addShift(draft) : undefined}
     />
   );
 }

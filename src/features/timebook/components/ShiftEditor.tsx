@@ -20,10 +20,10 @@ import type { Shift } from 'src/features/records/types';
 import { useAppDispatch } from 'src/hooks/redux';
 import { playSuccessHaptic } from 'src/services/haptics';
 
+import { formatPayAmount } from '../formatTotals';
 import type { ShiftInput } from '../shiftSchema';
 import { useDeleteShift } from '../useDeleteShift';
 import { useShiftForm } from '../useShiftForm';
-import { formatPayAmount } from './RowAmount';
 import { SameAsLastButton, ShiftFields } from './ShiftFields';
 
 interface ShiftEditorProps {

@@ -3,7 +3,6 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo, type ReactNode } from 'react';
 
 import { Icon } from 'src/components/Icon';
-import { ListRow } from 'src/components/ListRow';
 import { Pill } from 'src/components/Pill';
 import { getJobTitle } from 'src/features/pay/payTables';
 import { selectPayTables } from 'src/features/referenceData/referenceDataSelectors';
@@ -12,10 +11,10 @@ import { formatShiftHours } from 'src/utils/hours';
 import { formatLongDate } from 'src/utils/plainDate';
 import { joinDetails } from 'src/utils/text';
 
+import { formatPayAmount } from '../formatTotals';
 import type { PricedShift } from '../pricedShifts';
 import { useDeleteShift } from '../useDeleteShift';
-import { DateTile } from './DateTile';
-import { formatPayAmount, RowAmount } from './RowAmount';
+import { AmountRow } from './AmountRow';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -30,8 +29,8 @@ export const ShiftRow = memo(function ShiftRow({ shift, pay }: PricedShift): Rea
   const hasHolidayPay = Boolean(pay?.holidayPayCents);
 
   return (
-    <ListRow
-      leading={<DateTile date={shift.date} />}
+    <AmountRow
+      date={shift.date}
       title={title}
       titleBadge={
         <>
@@ -40,7 +39,8 @@ export const ShiftRow = memo(function ShiftRow({ shift, pay }: PricedShift): Rea
         </>
       }
       subtitle={subtitle}
-      trailing={<RowAmount amountCents={pay?.grossCents} caption={hours} />}
+      amountCents={pay?.grossCents}
+      caption={hours}
       hasChevron={false}
       onPress={() => navigation.navigate('ShiftForm', { shiftId: shift.id })}
       aria-label={joinDetails(
