@@ -19,6 +19,7 @@ import { createHttpClient, type HttpClient, type HttpRequest } from 'src/service
 import type { Services } from 'src/services/services';
 import { type AppStore, createStore } from 'src/store/createStore';
 
+import { inertPush } from '../inertPush';
 import { createInMemoryDatabases } from '../inMemoryDatabases';
 import { createInMemoryStorage } from '../inMemoryStorage';
 
@@ -110,6 +111,7 @@ export class SimulatedPhone {
       httpClient: this.createInterceptedClient(),
       databases: createDatabaseProvider(this.createKillableDriver()),
       secureStorage: this.secureStorage,
+      push: inertPush,
       keyValueStorage: createInMemoryStorage(),
       crashReporter: { captureException: (error) => this.reportedErrors.push(error) },
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
