@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request
 
 from tideflats.accounts import service
 from tideflats.accounts.schemas import Editor, EditorGrant, Profile, ProfileUpdate
-from tideflats.audit.service import add_audit_details
+from tideflats.audit.service import add_audit_account
 from tideflats.auth.dependencies import EDITOR_ONLY, CurrentUser
 from tideflats.core.context import DatabaseSession
 
@@ -31,13 +31,14 @@ async def list_editors(db: DatabaseSession) -> list[Editor]:
 @editors_router.post("")
 async def grant_editor(request: Request, db: DatabaseSession, body: EditorGrant) -> Editor:
     user = await service.grant_editor(db, body.email)
-    add_audit_details(request, {"userId": str(user.id)})
+    add_audit_account(request, user.id)
     return Editor.model_validate(user)
 
 
 @editors_router.delete("/{user_id}", status_code=204)
-async def remove_editor(db: DatabaseSession, user_id: uuid.UUID) -> None:
+async def remove_editor(request: Request, db: DatabaseSession, user_id: uuid.UUID) -> None:
     await service.remove_editor(db, user_id)
+    add_audit_account(request, user_id)
 
 
 router = APIRouter()

@@ -15,6 +15,10 @@ class AuditRecord(Base):
     editor_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    # The account that the editor changed, if any.
+    account_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     operation: Mapped[str]
     path: Mapped[str]
     details: Mapped[dict[str, str]] = mapped_column(JSONB)

@@ -6,6 +6,7 @@ from itertools import islice
 from fastapi import Request
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from tideflats.accounts.models import User
 from tideflats.audit.models import AuditRecord
@@ -22,6 +23,11 @@ PERSONAL_FIELD_NAMES = {"email", "phone", "worknumber"}
 def add_audit_details(request: Request, details: Mapping[str, str]) -> None:
     """Add what the request does not show, such as the title of a deleted row, to its record."""
     request.state.audit_details = details
+
+
+def add_audit_account(request: Request, user_id: uuid.UUID) -> None:
+    """Name the account that the request changed. The log shows its address until it is deleted."""
+    request.state.audit_account_id = user_id
 
 
 async def record_request(db: AsyncSession, request: Request, editor_id: uuid.UUID) -> None:
@@ -44,7 +50,11 @@ async def record_request(db: AsyncSession, request: Request, editor_id: uuid.UUI
     }
     db.add(
         AuditRecord(
-            editor_id=editor_id, operation=route.name, path=request.url.path, details=details
+            editor_id=editor_id,
+            account_id=getattr(request.state, "audit_account_id", None),
+            operation=route.name,
+            path=request.url.path,
+            details=details,
         )
     )
 
@@ -56,8 +66,10 @@ def _summarize_value(value: object) -> str:
 
 
 async def list_entries(db: AsyncSession, cursor: int | None) -> AuditPage:
+    account = aliased(User)
     statement = (
-        select(AuditRecord, User.email)
+        select(AuditRecord, User.email, account.email)
+        .outerjoin(account, (account.id == AuditRecord.account_id) & account.deleted_at.is_(None))
         .outerjoin(User, (User.id == AuditRecord.editor_id) & User.deleted_at.is_(None))
         .order_by(AuditRecord.id.desc())
         .limit(PAGE_SIZE + 1)
@@ -69,11 +81,11 @@ async def list_entries(db: AsyncSession, cursor: int | None) -> AuditPage:
         AuditEntry(
             id=record.id,
             created_at=record.created_at,
-            editor_email=email,
+            editor_email=editor_email,
             action=record.operation.replace("_", " ").capitalize(),
             path=record.path,
-            details=record.details,
+            details=record.details | ({"account": account_email} if account_email else {}),
         )
-        for record, email in rows[:PAGE_SIZE]
+        for record, editor_email, account_email in rows[:PAGE_SIZE]
     ]
     return AuditPage(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)

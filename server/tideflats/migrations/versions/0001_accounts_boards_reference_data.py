@@ -164,6 +164,7 @@ def upgrade() -> None:
         "audit_records",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("editor_id", sa.Uuid(), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
         sa.Column("operation", sa.Text(), nullable=False),
         sa.Column("path", sa.Text(), nullable=False),
         sa.Column("details", postgresql.JSONB(), nullable=False),
@@ -179,8 +180,15 @@ def upgrade() -> None:
             name=op.f("fk_audit_records_editor_id"),
             ondelete="SET NULL",
         ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["users.id"],
+            name=op.f("fk_audit_records_account_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_records")),
     )
+    op.create_index(op.f("ix_audit_records_account_id"), "audit_records", ["account_id"])
     op.create_index(
         op.f("ix_audit_records_editor_id"), "audit_records", ["editor_id"], unique=False
     )
