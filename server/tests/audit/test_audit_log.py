@@ -23,6 +23,12 @@ async def test_change_is_recorded_with_its_editor_and_values(editor):
     )
 
 
+async def test_unstorable_text_in_an_ignored_field_is_blanked(editor):
+    await editor.post("/holidays", json=HOLIDAY | {"comment": "a\x00b"})
+
+    assert (await list_entries(editor))[0]["details"]["comment"] == "a b"
+
+
 async def test_read_is_not_recorded(editor):
     await editor.get("/editors")
 

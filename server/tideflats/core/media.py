@@ -8,6 +8,8 @@ import uuid
 from dataclasses import dataclass
 from pathlib import Path
 
+import aiofiles
+import aiofiles.os
 from pydantic import SecretStr
 
 from tideflats.core.signing import compute_signature, is_same_signature
@@ -26,7 +28,16 @@ class MediaStorage:
     async def save_file(self, category: str, extension: str, data: bytes) -> str:
         """Write `data` durably and return its key."""
         key = f"{category}/{uuid.uuid4().hex}.{extension}"
-        await asyncio.to_thread(_write_durably, self.get_path(key), data)
+        path = self.get_path(key)
+        await aiofiles.os.makedirs(path.parent, exist_ok=True)
+        try:
+            async with aiofiles.open(path, "xb") as file:
+                await file.write(data)
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
+        except OSError:
+            await self.delete_file(key)
+            raise
         return key
 
     async def delete_file(self, key: str) -> None:
@@ -50,15 +61,3 @@ class MediaStorage:
 
     def _sign_key(self, key: str, expires: int) -> str:
         return compute_signature(self.secret_key, "media", f"{key}\n{expires}")
-
-
-def _write_durably(path: Path, data: bytes) -> None:
-    path.parent.mkdir(parents=True, exist_ok=True)
-    try:
-        with path.open("xb") as file:
-            file.write(data)
-            file.flush()
-            os.fsync(file.fileno())
-    except OSError:
-        path.unlink(missing_ok=True)
-        raise

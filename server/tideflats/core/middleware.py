@@ -37,10 +37,8 @@ class ErrorBodyMiddleware:
                 # Starlette's body limit answers in plain text.
                 if message["status"] == TooLargeError.status_code:
                     is_replaced = True
-                    limit = scope[MAX_BODY_SIZE_SCOPE_KEY] / MEGABYTE
-                    error = TooLargeError(
-                        f"That is too large. The limit is {round(limit, 2):g} MB."
-                    )
+                    limit = scope[MAX_BODY_SIZE_SCOPE_KEY] // MEGABYTE
+                    error = TooLargeError(f"That is too large. The limit is {limit} MB.")
                     await error.create_response()(scope, receive, send)
             if not is_replaced:
                 await send(message)
