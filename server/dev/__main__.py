@@ -13,7 +13,7 @@ from dev.app import create_dev_app, create_dev_services
 from dev.databases import create_database_if_missing, create_temporary_database
 from dev.disposable import run_disposable_server
 from dev.features import create_dev_jobs, seed_sample_data
-from dev.settings import SERVER_DIRECTORY, DevSettings
+from dev.settings import OPENAPI_PATH, SERVER_DIRECTORY, DevSettings
 from tideflats.app import create_app
 from tideflats.core.commands import exit_with_error
 from tideflats.core.context import create_context
@@ -25,7 +25,6 @@ from tideflats.models import metadata
 from tideflats.reference_data.built_in import build_built_in_tables
 from tideflats.worker import create_jobs, run_until_signal, run_worker
 
-OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 BUILT_IN_TABLES_PATH = SERVER_DIRECTORY.parent / "src/api/builtInTables.generated.json"
 
 commands = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)

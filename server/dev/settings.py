@@ -7,6 +7,7 @@ from pydantic import Field, SecretStr, field_validator
 from tideflats.core.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
 
 class DevSettings(Settings):

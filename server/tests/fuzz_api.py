@@ -12,7 +12,7 @@ from tempfile import TemporaryDirectory
 import httpx2
 
 from dev.accounts import EDITOR, WORKER
-from dev.settings import SERVER_DIRECTORY
+from dev.settings import OPENAPI_PATH, SERVER_DIRECTORY
 
 ROLE_EMAILS = {"guest": None, "worker": WORKER.email, "editor": EDITOR.email}
 EXAMPLES_PER_OPERATION = 25
@@ -33,7 +33,8 @@ def run_schemathesis(url, email):
             [
                 Path(sys.executable).with_name("schemathesis"),
                 "run",
-                f"{url}/openapi.json",
+                OPENAPI_PATH,
+                f"--url={url}",
                 "--checks=not_a_server_error,response_schema_conformance",
                 "--phases=examples,coverage,fuzzing",
                 f"--max-examples={EXAMPLES_PER_OPERATION}",

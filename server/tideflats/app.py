@@ -87,7 +87,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app = FastAPI(
         title="Tideflats",
         version=version("tideflats"),
-        docs=None,  # The documentation pages load scripts from a CDN.
+        # Building the schema would stall the event loop; it is exported to openapi.json instead.
+        openapi_url=None,
         lifespan=run_lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
