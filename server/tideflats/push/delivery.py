@@ -1,4 +1,4 @@
-"""Sends the outbox. A batch is claimed, sent outside any transaction, and then recorded."""
+"""Sends the outbox. A batch is claimed, then each row is sent and recorded on its own."""
 
 import asyncio
 import datetime as dt
@@ -6,7 +6,7 @@ import random
 
 import structlog
 from sqlalchemy import delete, func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from tideflats.core.context import AppContext
 from tideflats.core.port_time import get_current_time
@@ -39,11 +39,7 @@ async def deliver_batch(context: AppContext, platform: PushPlatform) -> int:
     """Attempt up to BATCH_SIZE due deliveries, and return how many were claimed."""
     async with context.database.begin() as db:
         claims = await _claim_deliveries(db, platform)
-    sender = context.services.push_sender
-    results = await asyncio.gather(*(_send_message(sender, message) for _, message in claims))
-    async with context.database.begin() as db:
-        for (delivery, message), result in zip(claims, results, strict=True):
-            await _record_result(db, delivery, message, result)
+    results = await asyncio.gather(*(_attempt_delivery(context, *claim) for claim in claims))
     if errors := [result.error for result in results if result.error]:
         logger.warning("push_attempts_failed", count=len(errors), errors=sorted(set(errors)))
     return len(claims)
@@ -81,8 +77,18 @@ async def _claim_deliveries(
     return claims
 
 
+async def _attempt_delivery(
+    context: AppContext, delivery: PushDelivery, message: PushMessage
+) -> SendResult:
+    result = await _send_message(context.services.push_sender, message)
+    # One transaction for the whole batch could deadlock with a publication that cancels rows.
+    async with context.database.autocommit_engine.connect() as connection:
+        await _record_result(connection, delivery, message, result)
+    return result
+
+
 async def _send_message(sender: PushSender, message: PushMessage) -> SendResult:
-    """Never raises: one failure must not lose the results of the rest of its batch."""
+    """Never raises, so that an unexpected failure is recorded and retried with backoff."""
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
             return await sender.send_message(message)
@@ -97,19 +103,21 @@ def _calculate_retry_delay(attempt_count: int) -> dt.timedelta:
 
 
 async def _record_result(
-    db: AsyncSession, delivery: PushDelivery, message: PushMessage, result: SendResult
+    connection: AsyncConnection, delivery: PushDelivery, message: PushMessage, result: SendResult
 ) -> None:
     now = get_current_time()
     statement = update(PushDelivery).filter_by(id=delivery.id).values(last_error=result.error)
     if result.outcome is SendOutcome.DEAD_TOKEN:
-        await db.execute(
+        await connection.execute(
             delete(PushRegistration).filter_by(id=delivery.registration_id, token=message.token)
         )
     elif result.outcome is SendOutcome.RETRY:
         delay = max(result.retry_after, _calculate_retry_delay(delivery.attempt_count))
-        await db.execute(statement.values(next_attempt_at=now + delay))
+        await connection.execute(statement.values(next_attempt_at=now + delay))
     else:
-        await db.execute(statement.values(status=FINAL_STATUSES[result.outcome], finished_at=now))
+        await connection.execute(
+            statement.values(status=FINAL_STATUSES[result.outcome], finished_at=now)
+        )
 
 
 async def expire_deliveries(context: AppContext) -> None:

@@ -55,12 +55,6 @@ async def enqueue_push(
     )
     if not is_new_event:
         return
-    # A late retry of an older event would replace this one on the phone.
-    await _cancel_deliveries(
-        db,
-        PushDelivery.event_id.in_(select(PushEvent.id).filter_by(collapse_id=collapse_id)),
-        PushDelivery.attempt_count > 0,
-    )
     recipients = (
         select(literal(event_id), PushRegistration.id, literal(get_current_time()))
         .join(UserSession, UserSession.id == PushRegistration.session_id)
@@ -76,6 +70,13 @@ async def enqueue_push(
         insert(PushDelivery).from_select(
             ["event_id", "registration_id", "next_attempt_at"], recipients
         )
+    )
+    # A late retry of an older event would replace this one on the phone. This comes last
+    # because a sign-out also locks a registration before its deliveries.
+    await _cancel_deliveries(
+        db,
+        PushDelivery.event_id.in_(select(PushEvent.id).filter_by(collapse_id=collapse_id)),
+        PushDelivery.attempt_count > 0,
     )
 
 

@@ -1,17 +1,18 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Notice } from 'src/api/generated';
 import { Card, CardList } from 'src/components/Card';
-import { ListRow } from 'src/components/ListRow';
+import type { IconComponent } from 'src/components/Icon';
 import { Pill } from 'src/components/Pill';
 import { Column, Row } from 'src/components/Stack';
 import { Text } from 'src/components/Text';
 import { IconTile } from 'src/components/Tile';
 import { useAppDispatch } from 'src/hooks/redux';
 import { useNow } from 'src/hooks/useNow';
-import type { Tone } from 'src/theme/tokens';
+import { spacing, type Tone } from 'src/theme/tokens';
 import { formatPortDateTime } from 'src/utils/portTime';
 import { joinDetails } from 'src/utils/text';
 
@@ -63,13 +64,33 @@ export function NoticeDetail({ notice }: { notice: Notice }): ReactNode {
         </Column>
       </Card>
       <CardList>
-        {validity !== null && (
-          <ListRow leading={<IconTile icon={Clock} />} title="When" subtitle={validity} />
-        )}
-        {terminalName !== undefined && (
-          <ListRow leading={<IconTile icon={MapPin} />} title="Where" subtitle={terminalName} />
-        )}
+        {validity !== null && <FactRow icon={Clock} label="When" value={validity} />}
+        {terminalName !== undefined && <FactRow icon={MapPin} label="Where" value={terminalName} />}
       </CardList>
     </>
   );
 }
+
+interface FactRowProps {
+  icon: IconComponent;
+  label: string;
+  value: string;
+}
+
+function FactRow({ icon, label, value }: FactRowProps): ReactNode {
+  return (
+    <Row gap="md" accessible style={styles.fact}>
+      <IconTile icon={icon} />
+      <Column fill>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+        <Text variant="row">{value}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
