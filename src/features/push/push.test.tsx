@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createBoard } from 'src/testing/boardFixtures';
+import { createInMemoryStorage } from 'src/testing/inMemoryStorage';
 import { createNotice } from 'src/testing/noticeFixtures';
 import { renderApp, restartApp } from 'src/testing/renderApp';
-import { createInMemoryStorage, ErrorResponse } from 'src/testing/testServices';
+import { ErrorResponse } from 'src/testing/testServices';
 
 import { createFakePush } from '../../../dev/fakePush';
 

@@ -32,7 +32,7 @@ export function DocumentList(): ReactNode {
       {query.currentData?.length ? (
         <View style={styles.search}>
           <SearchField
-            placeholder="Search rules, contract and safety"
+            placeholder="Search rules"
             maxLength={100}
             value={typedText}
             onChangeText={setTypedText}
