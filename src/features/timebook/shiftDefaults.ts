@@ -6,13 +6,11 @@ import { addDays, type PlainDate } from 'src/utils/plainDate';
 import { getPortClockTime, getPortDate } from 'src/utils/portTime';
 
 import type { PricedShift } from './pricedShifts';
-import type { ShiftInput, ShiftValues } from './shiftSchema';
+import type { ShiftFormValues, ShiftInput } from './shiftSchema';
 
 const RECENT_SHIFT_COUNT = 30;
 const RECENT_JOB_CODE_COUNT = 5;
 const MAX_VESSEL_STAY_DAYS = 2;
-
-export type ShiftFormValues = ShiftValues & { shiftType: ShiftType };
 
 /** Before noon, a Night or Hoot shift is the one of the evening before. */
 export function getDefaultShiftDate(shiftType: ShiftType, nowMs: number): PlainDate {

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { parseMoney } from 'src/features/pay/moneyInput';
 import type { PayTables } from 'src/features/pay/payTables';
-import { type Shift, SHIFT_TYPES } from 'src/features/records/types';
+import { type Shift, SHIFT_TYPES, type ShiftType } from 'src/features/records/types';
 import { MINUTES_PER_HOUR, parseHours } from 'src/utils/hours';
 import { addDays, formatDateWithYear, isPlainDate, type PlainDate } from 'src/utils/plainDate';
 
@@ -30,6 +30,8 @@ export type ShiftValues = Record<
   | 'notes',
   string
 >;
+
+export type ShiftFormValues = ShiftValues & { shiftType: ShiftType };
 
 export function getMaxShiftDate(today: PlainDate): PlainDate {
   return addDays(today, 1);
@@ -91,7 +93,11 @@ interface ShiftSchemaOptions {
 }
 
 /** The one validation of a shift, for the form and the import: `ShiftValues` to `ShiftInput`. */
-export function createShiftSchema({ tables, today, existingKeys }: ShiftSchemaOptions) {
+export function createShiftSchema({
+  tables,
+  today,
+  existingKeys,
+}: ShiftSchemaOptions): z.ZodMiniType<ShiftInput, ShiftFormValues> {
   const maxDate = getMaxShiftDate(today);
 
   const fieldsSchema = z.object({

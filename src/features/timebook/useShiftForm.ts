@@ -18,10 +18,15 @@ import {
   getDefaultShiftDate,
   getRecentWork,
   type RecentWork,
-  type ShiftFormValues,
   toShiftValues,
 } from './shiftDefaults';
-import { createShiftSchema, getShiftKey, payFieldsSchema, type ShiftInput } from './shiftSchema';
+import {
+  createShiftSchema,
+  getShiftKey,
+  payFieldsSchema,
+  type ShiftFormValues,
+  type ShiftInput,
+} from './shiftSchema';
 import { usePricedShifts } from './usePricedShifts';
 
 export interface ShiftFormState {

@@ -11,7 +11,7 @@ import { formatPayAmount } from '../formatTotals';
 import { DateTile } from './DateTile';
 
 /** The screen width, at the standard text size, that fits the amount beside the title. */
-const MIN_SIDE_BY_SIDE_WIDTH = 300;
+const MIN_SIDE_BY_SIDE_WIDTH = 330;
 
 interface AmountRowProps extends Omit<ListRowProps, 'leading' | 'trailing'> {
   date: PlainDate;

@@ -21,7 +21,7 @@ import { formatShiftHours } from 'src/utils/hours';
 import { formatMoney } from 'src/utils/money';
 import { joinDetails, normalizeSearchText } from 'src/utils/text';
 
-import type { ShiftFormValues } from '../shiftDefaults';
+import type { ShiftFormValues } from '../shiftSchema';
 
 interface JobFieldProps {
   values: ShiftFormValues;
