@@ -59,7 +59,11 @@ function createWebsite(page: Page, server: TestServer): Website {
     chooseFile: (label, name, content) =>
       page
         .getByLabel(label)
-        .setInputFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) }),
+        .setInputFiles({
+          name,
+          mimeType: 'application/octet-stream',
+          buffer: Buffer.from(content),
+        }),
     async downloadText(buttonName) {
       const download = page.waitForEvent('download');
       await website.clickButton(buttonName);

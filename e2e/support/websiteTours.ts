@@ -38,7 +38,10 @@ const tourGuestPages: Tour = async ({ website, inspectState }) => {
     await website.open(path);
     await inspectState(name);
   }
-  await page.getByRole('button', { name: /At berth/ }).first().click();
+  await page
+    .getByRole('button', { name: /At berth/ })
+    .first()
+    .click();
   await inspectState('ship-profile');
   await website.clickButton('Close');
   await website.fillForm({ 'Ship or terminal': 'no such ship' });

@@ -6,7 +6,7 @@ import { IconButton } from './Button';
 interface DialogProps {
   title: string;
   size?: 'small' | 'medium' | 'drawer';
-  /** Called for the close button and Escape. Without it the dialog cannot be dismissed. */
+  /** Called for the close button, Escape and a click outside. Without it the dialog cannot be dismissed. */
   onClose?: () => void;
   children: ReactNode;
 }
@@ -29,6 +29,7 @@ export function Dialog({ title, size = 'medium', onClose, children }: DialogProp
       ref={dialogRef}
       className="dialog"
       data-size={size}
+      closedby={onClose ? 'any' : 'none'}
       aria-labelledby={titleId}
       onCancel={(event) => {
         // A nested dialog and a dismissed file chooser raise this event too.

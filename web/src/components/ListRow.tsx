@@ -23,10 +23,8 @@ export function ListRow({
   const content = (
     <>
       {tile !== undefined && <span className="tile">{tile}</span>}
-      <span className="grow">
-        <span className="list-row-title">{title}</span>
-        {subtitle && <span className="caption">{subtitle}</span>}
-      </span>
+      <span className="list-row-title">{title}</span>
+      {subtitle && <span className="caption list-row-subtitle">{subtitle}</span>}
       {trailing && <span className="list-row-trailing">{trailing}</span>}
     </>
   );
@@ -35,7 +33,7 @@ export function ListRow({
   return (
     <button type="button" className="list-row" aria-current={isSelected} onClick={onClick}>
       {content}
-      <ChevronRight className="muted" size={18} />
+      <ChevronRight className="muted list-row-chevron" size={18} />
     </button>
   );
 }

@@ -47,7 +47,7 @@ export function Skeleton(): ReactNode {
       {Array.from({ length: 5 }, (_, index) => (
         <div key={index} className="list-row">
           <span className="tile" />
-          <span className="skeleton-lines" />
+          <span className="list-row-title skeleton-lines" />
         </div>
       ))}
     </div>

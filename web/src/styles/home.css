@@ -16,9 +16,14 @@
 }
 
 .hero h1 {
-  font-size: clamp(2.25rem, 4.6vw, 3.75rem);
+  font-size: clamp(2rem, 4.2vw, 3.5rem);
   line-height: 1.05;
   letter-spacing: -0.035em;
+}
+
+.hero h1 span {
+  display: block;
+  text-wrap: balance;
 }
 
 .hero-text p {

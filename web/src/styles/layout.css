@@ -113,7 +113,7 @@
 
 .nav-list .nav-link {
   gap: 12px;
-  min-height: 34px;
+  min-height: 32px;
 }
 
 .nav-list .nav-link.active {
@@ -122,7 +122,7 @@
 }
 
 .nav-title {
-  padding: 12px 12px 4px;
+  padding: 12px 12px 2px;
   color: var(--text-muted);
   font-size: 0.6875rem;
   font-weight: 600;
@@ -166,6 +166,11 @@
 
 .page-narrow {
   max-width: 800px;
+}
+
+/* Titles on the desk line up whatever the width of the page. */
+.desk .page {
+  margin-left: 0;
 }
 
 .page-header {

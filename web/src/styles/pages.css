@@ -17,7 +17,10 @@
   align-items: center;
   gap: 4px 20px;
   padding: 12px 12px 12px 20px;
-  box-shadow: 0 8px 32px var(--shadow);
+  /* The second shadow covers the content that scrolls through the gap below. */
+  box-shadow:
+    0 0 24px var(--shadow),
+    0 24px 0 var(--background);
 }
 
 .action-bar > :first-child {

@@ -13,13 +13,38 @@
 
 .list-row {
   position: relative;
-  display: flex;
+  display: grid;
+  grid-template:
+    'tile title trailing chevron'
+    'tile subtitle trailing chevron' / auto minmax(0, 1fr) auto auto;
+  align-content: center;
   align-items: center;
-  gap: 12px;
   width: 100%;
   min-height: 64px;
   padding: 10px 16px;
   outline-offset: -2px;
+}
+
+.list-row > .tile {
+  grid-area: tile;
+  margin-right: 12px;
+}
+
+.list-row-subtitle {
+  grid-area: subtitle;
+  align-self: start;
+  overflow-wrap: anywhere;
+}
+
+.list-row-chevron {
+  grid-area: chevron;
+  margin-left: 12px;
+}
+
+.list-note {
+  margin: 0 16px;
+  padding: 16px 0;
+  border-top: var(--outline);
 }
 
 .list > * + .list-row::before {
@@ -39,6 +64,7 @@ button.list-row[aria-current='true'] {
 
 .list-row-title {
   display: flex;
+  grid-area: title / title / subtitle / title;
   flex-wrap: wrap;
   align-items: center;
   gap: 2px 8px;
@@ -47,12 +73,30 @@ button.list-row[aria-current='true'] {
   overflow-wrap: anywhere;
 }
 
+.list-row-title:has(+ .list-row-subtitle) {
+  grid-area: title;
+  align-self: end;
+}
+
 .list-row-trailing {
-  flex: none;
-  max-width: 50%;
+  grid-area: trailing;
+  margin-left: 12px;
   font-weight: 600;
   font-variant-numeric: tabular-nums;
   text-align: end;
+}
+
+/* On a phone the subtitle takes the full width, under the trailing value. */
+@media (width < 480px) {
+  .list-row:has(.list-row-subtitle) {
+    grid-template-areas:
+      'tile title trailing chevron'
+      'tile subtitle subtitle chevron';
+  }
+
+  .list-row-chevron {
+    display: none;
+  }
 }
 
 .tile {

@@ -1,4 +1,4 @@
-import type { ChangeEvent, ReactNode } from 'react';
+import { type ChangeEvent, type ReactNode, useRef } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import { Checkbox, Field, SelectOptions } from './Field';
@@ -15,10 +15,18 @@ interface DefinedFieldProps {
 }
 
 export function DefinedField({ name, definition, formControl }: DefinedFieldProps): ReactNode {
+  const inputRef = useRef<HTMLInputElement>(null);
+
+  function validateText(text: string): string | undefined {
+    // A half-typed date or time has the value '', which an optional field would save as empty.
+    if (inputRef.current?.validity.badInput) return 'Finish this, or clear it.';
+    return getFieldTextError(definition, text.trim());
+  }
+
   const { field, fieldState } = useController({
     name,
     control: formControl,
-    rules: { validate: (text) => getFieldTextError(definition, text.trim()) },
+    rules: { validate: validateText },
   });
   const { label, hint, control, options, isOptional, isHalfWidth, rowCount = 5 } = definition;
 
@@ -44,7 +52,18 @@ export function DefinedField({ name, definition, formControl }: DefinedFieldProp
         if (control === 'textarea') return <textarea rows={rowCount} {...props} />;
         if (control === 'input') {
           const { inputType, inputMode } = definition;
-          return <input type={inputType} inputMode={inputMode} autoComplete="off" {...props} />;
+          return (
+            <input
+              type={inputType}
+              inputMode={inputMode}
+              autoComplete="off"
+              {...props}
+              ref={(input) => {
+                inputRef.current = input;
+                field.ref(input);
+              }}
+            />
+          );
         }
         return (
           <select {...props}>

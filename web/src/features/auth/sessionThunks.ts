@@ -36,6 +36,10 @@ export function restoreSession(): AppThunk {
     addEventListener('storage', ({ key }) => {
       if (key === STORAGE_KEY) dispatch(applyStoredSession());
     });
+    // The Back button can bring a document out of the browser's cache after a sign-out.
+    addEventListener('pageshow', ({ persisted }) => {
+      if (persisted) dispatch(applyStoredSession());
+    });
     dispatch(applyStoredSession());
   };
 }
@@ -49,15 +53,18 @@ export function startSession({ token, profile }: SignInResult): AppThunk {
 }
 
 /** Loads `path` as a new document, so that nothing of the account stays in memory. */
-export function endSession(path: string): void {
-  localStorage.removeItem(STORAGE_KEY);
-  location.assign(path);
+export function endSession(path: string): AppThunk {
+  return (_dispatch, _getState, { httpClient }) => {
+    httpClient.setToken(null);
+    localStorage.removeItem(STORAGE_KEY);
+    location.assign(path);
+  };
 }
 
 /** Signs this browser out even if the server cannot be reached. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(api.endpoints.signOut.initiate());
-    endSession('/');
+    dispatch(endSession('/'));
   };
 }

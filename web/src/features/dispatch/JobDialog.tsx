@@ -68,7 +68,7 @@ export function JobDialog({ board, job, onClose }: JobDialogProps): ReactNode {
           title={job.vesselName ? formatShipName(job.vesselName) : 'No ship'}
           subtitle={terminalName}
         />
-        {job.note && <p className="list-row plain-text">{job.note}</p>}
+        {job.note && <p className="list-note plain-text">{job.note}</p>}
       </div>
     </Dialog>
   );

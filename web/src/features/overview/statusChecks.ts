@@ -7,14 +7,17 @@ import type {
   SpinCoverage,
 } from 'src/api/generated';
 import { BOARD_KIND_LABELS } from 'src/features/dispatch/boardSummary';
-import { getCurrentDispatches } from 'src/features/dispatch/dispatchSchedule';
+import { findDispatchTime, getCurrentDispatches } from 'src/features/dispatch/dispatchSchedule';
 import { isFeedStale } from 'src/features/ships/feedStatus';
 import { addDays, formatDate, type PlainDate } from 'src/utils/plainDate';
-import { formatTimeAgo, getPortDate } from 'src/utils/portTime';
+import { formatTimeAgo, getPortDate, toInstantMs } from 'src/utils/portTime';
 import { formatCount, formatInteger, joinDetails } from 'src/utils/text';
 
 /** Spins must reach this many days past today, which leaves time to get the next sheet. */
 const MIN_SPIN_DAYS_AHEAD = 2;
+/** How long before a dispatch some board, and then the final one, should be out. */
+const EARLY_BOARD_LEAD_MS = 4 * 60 * 60_000;
+const FINAL_BOARD_LEAD_MS = 60 * 60_000;
 const MAX_PUSH_DELAY_MS = 5 * 60_000;
 
 export type CheckName = 'Day' | 'Night' | 'spins' | 'ais' | 'push' | 'reports';
@@ -27,24 +30,36 @@ export interface StatusCheck {
   problem: string | null;
 }
 
+/** Without a schedule, only a board from before today is late. */
+function findBoardProblem(
+  session: DispatchSession,
+  board: BoardVersion | null,
+  schedule: DispatchTime[],
+  nowMs: number,
+): string | null {
+  const date = getCurrentDispatches(schedule, nowMs).dates[session];
+  const time = date && findDispatchTime(schedule, session, date);
+  if (!date || !time) return !board || board.date < getPortDate(nowMs) ? 'Due' : null;
+
+  const remainingMs = toInstantMs(date, time) - nowMs;
+  if (!board || board.date < date) return remainingMs <= EARLY_BOARD_LEAD_MS ? 'Due' : null;
+  const needsFinal = board.date === date && board.kind === 'early';
+  return needsFinal && remainingMs <= FINAL_BOARD_LEAD_MS ? 'Final due' : null;
+}
+
 function checkBoard(
   session: DispatchSession,
   board: BoardVersion | null,
-  dueDate: PlainDate,
+  schedule: DispatchTime[],
   nowMs: number,
 ): StatusCheck {
-  const detail = `Next dispatch: ${formatDate(dueDate)}`;
-  if (!board) return { name: session, value: 'None yet', detail, problem: 'Due' };
-
   return {
     name: session,
-    value: `${BOARD_KIND_LABELS[board.kind]}, ${formatDate(board.date)}`,
-    detail: joinDetails(
-      `Posted ${formatTimeAgo(board.publishedAt, nowMs)}`,
-      formatCount(board.headcount, 'job'),
-      board.date < dueDate && `none yet for ${formatDate(dueDate)}`,
-    ),
-    problem: board.date < dueDate ? 'Due' : null,
+    value: board ? `${BOARD_KIND_LABELS[board.kind]}, ${formatDate(board.date)}` : 'None yet',
+    detail: board
+      ? `Posted ${formatTimeAgo(board.publishedAt, nowMs)} · ${formatCount(board.headcount, 'job')}`
+      : 'Workers see “No board posted”',
+    problem: findBoardProblem(session, board, schedule, nowMs),
   };
 }
 
@@ -111,12 +126,11 @@ export function runStatusChecks(
   nowMs: number,
 ): StatusCheck[] {
   const today = getPortDate(nowMs);
-  const { dates } = getCurrentDispatches(schedule, nowMs);
   const { reportedItemCount } = overview;
 
   return [
-    checkBoard('Day', overview.latestDayBoard, dates.Day ?? today, nowMs),
-    checkBoard('Night', overview.latestNightBoard, dates.Night ?? today, nowMs),
+    checkBoard('Day', overview.latestDayBoard, schedule, nowMs),
+    checkBoard('Night', overview.latestNightBoard, schedule, nowMs),
     checkSpins(overview.spinCoverage, today),
     checkAis(overview.lastAisMessageAt, nowMs),
     checkPush(overview.push, nowMs),

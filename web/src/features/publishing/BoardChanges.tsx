@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { BoardPublication, JobChange } from 'src/api/generated';
 import { formatShiftHours } from 'src/utils/hours';
 import { formatClockTime } from 'src/utils/portTime';
+import { formatShipName } from 'src/utils/shipName';
 import { joinDetails } from 'src/utils/text';
 import { DataTable } from 'web/components/DataTable';
 import { EmptyState } from 'web/components/EmptyState';
@@ -52,7 +53,11 @@ export function BoardChanges({ publication }: { publication: BoardPublication })
             header: 'Terminal',
             getText: ({ job }) => tables.terminalsById.get(job.terminalId)?.name,
           },
-          { header: 'Ship', getText: ({ job }) => job.vesselName, format: 'long' },
+          {
+            header: 'Ship',
+            getText: ({ job }) => job.vesselName && formatShipName(job.vesselName),
+            format: 'long',
+          },
           { header: 'Start', getText: ({ job }) => formatClockTime(job.startTime) },
           {
             header: 'Hours and note',

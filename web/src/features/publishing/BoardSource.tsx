@@ -3,8 +3,8 @@ import { type ClipboardEvent, type ReactNode, useState } from 'react';
 
 import {
   api,
+  type BoardTablePublication,
   type BoardVersion,
-  type LineIssue,
   usePublishBoardTableMutation,
 } from 'src/api/generated';
 import { formatCount } from 'src/utils/text';
@@ -21,7 +21,7 @@ import { TABLE_FILE_TYPES, TemplateButton } from 'web/features/uploads/TemplateB
 import { useAppDispatch } from 'web/hooks/redux';
 import { useAsyncAction } from 'web/hooks/useAsyncAction';
 
-import { type BoardRow, convertJobToRow, createBoardRow } from './boardRows';
+import { type BoardRow, convertJobToRow, createBoardCsv, createBoardRow } from './boardRows';
 
 const PREVIOUS_BOARD_COUNT = 4;
 
@@ -37,6 +37,10 @@ interface BoardSourceProps {
   onLoad: (draft: BoardDraft) => void;
 }
 
+function listBoardWarnings({ report }: BoardTablePublication): string[] {
+  return report.warnings.filter(({ line }) => line === null).map(({ message }) => message);
+}
+
 export function BoardSource({ identity, currentVersions, onLoad }: BoardSourceProps): ReactNode {
   const dispatch = useAppDispatch();
   const { tables } = useAccount();
@@ -47,18 +51,17 @@ export function BoardSource({ identity, currentVersions, onLoad }: BoardSourcePr
     .filter(({ session }) => session === identity.session)
     .slice(0, PREVIOUS_BOARD_COUNT);
 
+  const checkTable = (body: Blob): Promise<BoardTablePublication> =>
+    publishBoardTable({ ...identity, dryRun: true, body }).unwrap();
+
   const loadTable = (body: Blob): Promise<void> =>
     runAction(async () => {
-      const { rows, report } = await publishBoardTable({
-        ...identity,
-        dryRun: true,
-        body,
-      }).unwrap();
-      const isAboutFile = ({ line }: LineIssue): boolean => line === null;
-      onLoad({
-        rows: rows.map(createBoardRow),
-        warnings: report.warnings.filter(isAboutFile).map(({ message }) => message),
-      });
+      const sourceCheck = await checkTable(body);
+      const rows = sourceCheck.rows.map(createBoardRow);
+      // A warning that the rows alone do not raise is about the file, such as a skipped sheet.
+      const rowWarnings = listBoardWarnings(await checkTable(new Blob([createBoardCsv(rows)])));
+      const warnings = listBoardWarnings(sourceCheck).filter((text) => !rowWarnings.includes(text));
+      onLoad({ rows, warnings });
     });
 
   const loadPreviousBoard = (boardId: string): Promise<void> =>

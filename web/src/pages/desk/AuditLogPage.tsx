@@ -10,9 +10,17 @@ import { EmptyState } from 'web/components/EmptyState';
 import { Page } from 'web/components/Page';
 import { QueryBoundary } from 'web/components/QueryBoundary';
 
+/** "effectiveFrom" gives "effective from". */
+function splitWords(name: string): string {
+  return name.replace(/[A-Z]/g, ' $&').toLowerCase();
+}
+
 function formatDetails({ details, path }: AuditEntry): string {
   const filledDetails = Object.entries(details).filter(([, value]) => value && value !== 'null');
-  return joinDetails(...filledDetails.map(([name, value]) => `${name}: ${value}`), path);
+  return joinDetails(
+    ...filledDetails.map(([name, value]) => `${splitWords(name)}: ${value}`),
+    path,
+  );
 }
 
 export function AuditLogPage(): ReactNode {

@@ -1,8 +1,10 @@
-import { Check, ShieldCheck, Trash2 } from 'lucide-react';
+import { Check, EyeOff, ShieldCheck, Trash2 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
 import {
+  api,
   type ModerationItem,
+  useHideShipPhotoMutation,
   useListModerationItemsQuery,
   useRemoveContentMutation,
   useRestoreContentMutation,
@@ -20,6 +22,7 @@ import { Pill } from 'web/components/Pill';
 import { QueryBoundary } from 'web/components/QueryBoundary';
 import { createOptions, SegmentedControl } from 'web/components/SegmentedControl';
 import { useToast } from 'web/components/Toast';
+import { useAppDispatch } from 'web/hooks/redux';
 import { useAsyncAction } from 'web/hooks/useAsyncAction';
 import { resolveMediaUrl } from 'web/utils/apiUrl';
 
@@ -77,16 +80,26 @@ export function ModerationPage(): ReactNode {
 
 function ModerationCard({ item }: { item: ModerationItem }): ReactNode {
   const { contentType, contentId, reportCount, isHidden } = item;
+  const dispatch = useAppDispatch();
   const showToast = useToast();
   const [restoreContent] = useRestoreContentMutation();
   const [removeContent] = useRemoveContentMutation();
+  const [hideShipPhoto] = useHideShipPhotoMutation();
   const restoring = useAsyncAction();
+  const hiding = useAsyncAction();
   const [isConfirming, setIsConfirming] = useState(false);
   const title = TITLE_PREFIXES[contentType] + (item.title || 'A deleted post');
 
   async function restoreItem(): Promise<void> {
     await restoreContent({ contentType, contentId }).unwrap();
     showToast(`Kept the ${contentType}.`);
+  }
+
+  async function hidePhoto(): Promise<void> {
+    await hideShipPhoto({ photoId: contentId }).unwrap();
+    // The route belongs to the photos' tag, so it does not refresh this list by itself.
+    dispatch(api.util.invalidateTags(['Moderation']));
+    showToast('Hid the photo.');
   }
 
   async function removeItem(): Promise<void> {
@@ -115,7 +128,7 @@ function ModerationCard({ item }: { item: ModerationItem }): ReactNode {
       {item.photoUrl && (
         <img className="content-photo" src={resolveMediaUrl(item.photoUrl)} alt={title} />
       )}
-      <ErrorBanner error={restoring.error} />
+      <ErrorBanner error={restoring.error ?? hiding.error} />
       <div className="row end card-actions">
         <span className="caption grow">
           {joinDetails(...[...new Set(item.reasons)].map((reason) => REPORT_REASONS[reason].label))}
@@ -127,6 +140,15 @@ function ModerationCard({ item }: { item: ModerationItem }): ReactNode {
             onClick={() => restoring.runAction(restoreItem)}
           >
             Keep
+          </Button>
+        )}
+        {contentType === 'photo' && !isHidden && (
+          <Button
+            icon={EyeOff}
+            isWorking={hiding.isWorking}
+            onClick={() => hiding.runAction(hidePhoto)}
+          >
+            Hide
           </Button>
         )}
         <Button variant="danger" icon={Trash2} onClick={() => setIsConfirming(true)}>

@@ -34,32 +34,27 @@ const ALERT_KIND_OPTIONS = createOptions(NOTICE_KIND_LABELS).filter(
   ({ value }) => value !== 'announcement',
 );
 
-const textFields = {
+const sharedFields = {
   title: defineText('Title'),
   body: { ...defineLongText('Message'), isOptional: true },
+  validFrom: makeOptional(defineInstant('From', { hint: 'Port time. Empty is at once.' })),
+  validTo: makeOptional(defineInstant('Until', { hint: 'Empty is until further notice.' })),
 };
-const validToField = makeOptional(
-  defineInstant('Until', { hint: 'Empty is until further notice' }),
-);
 
 export function DeskAlertsPage(): ReactNode {
   const { terminals } = useAccount().referenceData;
+  const fields = {
+    kind: defineSelect('Type', ALERT_KIND_OPTIONS),
+    terminalId: defineTerminalField(terminals),
+    ...sharedFields,
+  };
 
   return (
     <Page
       title="Alerts"
       description="Gate alerts, closures and hoot notices. Low tides are added from the tide table."
     >
-      <NoticeTable
-        noun="alert"
-        fields={{
-          kind: defineSelect('Type', ALERT_KIND_OPTIONS),
-          terminalId: defineTerminalField(terminals),
-          ...textFields,
-          validFrom: makeOptional(defineInstant('From', { hint: 'Port time. Empty is at once' })),
-          validTo: validToField,
-        }}
-      />
+      <NoticeTable noun="alert" fields={fields} />
     </Page>
   );
 }
@@ -67,25 +62,25 @@ export function DeskAlertsPage(): ReactNode {
 export function AnnouncementsPage(): ReactNode {
   return (
     <Page title="Announcements" description="Meetings, votes and other news for every worker.">
-      <NoticeTable noun="announcement" fields={{ ...textFields, validTo: validToField }} />
+      <NoticeTable noun="announcement" fields={sharedFields} />
     </Page>
   );
 }
 
-type NoticeValues = Partial<NoticeInput> & Pick<NoticeInput, 'title'>;
+/** An alert's form adds `kind` and `terminalId`. */
+type NoticeValues = Omit<NoticeInput, 'kind' | 'terminalId'>;
 
 interface NoticeTableProps {
   noun: 'alert' | 'announcement';
-  fields: Partial<FieldDefinitions<NoticeInput>> & typeof textFields;
+  fields: FieldDefinitions<NoticeValues>;
 }
 
-function NoticeTable({ noun, fields: shownFields }: NoticeTableProps): ReactNode {
+function NoticeTable({ noun, fields }: NoticeTableProps): ReactNode {
   const nowMs = useNow();
   const [createNotice] = useCreateNoticeMutation();
   const [updateNotice] = useUpdateNoticeMutation();
   const [deleteNotice] = useDeleteNoticeMutation();
   const isAlert = noun === 'alert';
-  const fields = shownFields as FieldDefinitions<NoticeValues>;
 
   const detailColumn: TableColumn<Notice> = isAlert
     ? { header: 'Type', getText: ({ kind }) => NOTICE_KIND_LABELS[kind] }
@@ -120,8 +115,8 @@ function NoticeTable({ noun, fields: shownFields }: NoticeTableProps): ReactNode
       update={{
         fields,
         description: 'An edit sends no new push.',
-        save: (values, { id, kind, terminalId, validFrom }) =>
-          updateNotice({ noticeId: id, noticeInput: { kind, terminalId, validFrom, ...values } }),
+        save: (values, { id, kind, terminalId }) =>
+          updateNotice({ noticeId: id, noticeInput: { kind, terminalId, ...values } }),
       }}
       remove={{
         consequence: 'It leaves every phone.',

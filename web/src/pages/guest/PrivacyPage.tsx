@@ -62,7 +62,7 @@ export function PrivacyPage(): ReactNode {
           </li>
           <li>
             Ship photos are public, without your name. Their location and other metadata are
-            removed. Editors can see who added a photo.
+            removed. Editors see the display name of whoever added a photo.
           </li>
           <li>
             Spin sheets, lift lists and clerk earnings are uploaded by editors, and can name people

@@ -83,7 +83,7 @@ export function AccountPage(): ReactNode {
           isDestructive
           onSubmit={async () => {
             await deleteAccount().unwrap();
-            endSession('/account-deleted');
+            dispatch(endSession('/account-deleted'));
           }}
           onClose={() => setIsDeleting(false)}
         />

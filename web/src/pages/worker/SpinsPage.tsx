@@ -15,7 +15,7 @@ import {
   getSpinWeek,
   SPIN_LISTS,
 } from 'src/features/spins/spinWeek';
-import { formatRelativeDate, formatShortWeekday, getDayOfMonth } from 'src/utils/plainDate';
+import { formatShortWeekday, formatWeekday, getDayOfMonth } from 'src/utils/plainDate';
 import { Button } from 'web/components/Button';
 import { EmptyState } from 'web/components/EmptyState';
 import { defineText, type FieldDefinition } from 'web/components/forms/fields';
@@ -129,7 +129,7 @@ function SpinWeek({ spins }: { spins: WorkerSpins }): ReactNode {
             }
             title={
               <>
-                {formatRelativeDate(date, today)}
+                {date === today ? 'Today' : formatWeekday(date)}
                 {bestSpin?.date === date && <Pill tone="success">Best</Pill>}
               </>
             }

@@ -1,5 +1,6 @@
 import { CloudOff, Download, LockKeyhole, Printer } from 'lucide-react';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { flushSync } from 'react-dom';
 
 import { useGetBackupQuery } from 'src/api/generated';
 import type { CloudTimebook } from 'src/features/backup/readCloudTimebook';
@@ -33,6 +34,13 @@ function Timebook(): ReactNode {
   const backupQuery = useGetBackupQuery();
   // The decrypted shifts live in this state and nowhere else.
   const [timebook, setTimebook] = useState<CloudTimebook>();
+
+  useEffect(() => {
+    // Otherwise the Back button could restore the unlocked page from the browser's cache.
+    const lockTimebook = (): void => flushSync(() => setTimebook(undefined));
+    addEventListener('pagehide', lockTimebook);
+    return () => removeEventListener('pagehide', lockTimebook);
+  }, []);
 
   if (timebook) {
     return <UnlockedTimebook timebook={timebook} onLock={() => setTimebook(undefined)} />;

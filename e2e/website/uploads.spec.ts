@@ -1,0 +1,125 @@
+import { addDays } from 'src/utils/plainDate';
+import { getPortDate } from 'src/utils/portTime';
+
+import { startTestServer } from '../../dev/testing/testServer';
+import { createWavFile, expect, test as base } from '../support/website';
+
+// These uploads replace whole lists, so they get an empty server that no other file shares.
+const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer({ hasSampleData: false });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+});
+
+const FILE_LABEL = 'Choose or drop a file';
+
+async function publishTemplate(website, name) {
+  await website.openAsEditor(`/desk/uploads/${name}`);
+  const template = await website.downloadText('Download the template');
+  await website.chooseFile(FILE_LABEL, 'template.csv', template);
+  await website.clickButton('Publish');
+  await website.page.getByText('Published template.csv.').waitFor();
+}
+
+for (const [name, expectedText] of [
+  ['spins', 'B list, week of'],
+  ['lift-list', '1 worker'],
+  ['clerk-earnings', 'Period start'],
+  ['tides', '-2.8 ft'],
+]) {
+  test(`the ${name} template publishes as it is`, async ({ website }) => {
+    await publishTemplate(website, name);
+
+    await expect(website.page.getByText(expectedText).last()).toBeVisible();
+  });
+}
+
+test('the ship schedule template puts its ship on the list', async ({ website }) => {
+  await publishTemplate(website, 'ship-schedule');
+
+  await website.open('/ships');
+
+  await expect(website.page.getByRole('button', { name: /Example Ship.*Husky/ })).toBeVisible();
+});
+
+test('the board template passes the check', async ({ website }) => {
+  await website.openAsEditor('/desk/boards/new');
+
+  const template = await website.downloadText('Download the template');
+  await website.chooseFile('Choose or drop a board file', 'board.csv', template);
+
+  await expect(website.page.getByText('27 jobs · 2 lines')).toBeVisible();
+});
+
+test('a bad row is listed by line and blocks publishing', async ({ website }) => {
+  await website.openAsEditor('/desk/uploads/lift-list');
+
+  const csv = 'number,last name,class,status\n1001,Example,A,Lifted\n12,Sample,A,Lifted';
+  await website.chooseFile(FILE_LABEL, 'lift.csv', csv);
+
+  await expect(website.page.getByRole('alert')).toContainText('Line 3, work_number: “12”');
+  await expect(website.page.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('a file over the limit is refused with the limit', async ({ website }) => {
+  await website.openAsEditor('/desk/uploads/spins');
+
+  await website.chooseFile(FILE_LABEL, 'spins.csv', Buffer.alloc(11 * 1024 * 1024, 'x'));
+
+  await expect(website.page.getByRole('alert')).toContainText('The limit is 10 MB');
+});
+
+test('a worker who saves their number sees the uploaded spins', async ({ website }) => {
+  await website.openAsEditor('/desk/uploads/spins');
+  const template = await website.downloadText('Download the template');
+  const csv = template.replace(/0000001.*/, '7654321,A,96,96,96,96,96,96,96');
+  await website.chooseFile(FILE_LABEL, 'spins.csv', csv);
+  await website.clickButton('Publish');
+  await website.page.getByText('Published spins.csv.').waitFor();
+
+  await website.openSignedIn('/my/spins');
+  await website.clickButton('Enter my number');
+  await website.fillForm({ 'Work number': '7654321' });
+  await website.clickButton('Save');
+
+  await expect(website.page.getByRole('region', { name: 'Today' })).toContainText('96 on A');
+});
+
+test('an uploaded tape plays, and its transcript follows', async ({ website }) => {
+  const { page } = website;
+  await website.openAsEditor('/desk/tapes/new');
+  await website.fillForm({ Date: addDays(getPortDate(Date.now()), 1) });
+  await website.chooseFile('Choose or drop the recording', 'tape.wav', createWavFile(9));
+  const transcript = await website.downloadText('Download the template');
+  await website.chooseFile('Choose or drop the transcript', 'tape.vtt', transcript);
+  await website.clickButton('Preview');
+  await website.clickButton('Publish');
+  await page.getByRole('row', { name: '0:09' }).waitFor();
+
+  await website.open('/my/tapes');
+  await website.clickButton('Speed 1×');
+  await page.getByLabel('Recording').evaluate((audio: HTMLAudioElement) => audio.play());
+
+  await expect(page.getByRole('button', { name: 'second line' })).toHaveAttribute(
+    'aria-current',
+    'true',
+  );
+});
+
+test('setting every day’s dispatch times starts the countdown', async ({ website }) => {
+  await website.openAsEditor('/desk');
+  await website.page.getByRole('link', { name: 'set the dispatch times' }).click();
+
+  await website.clickButton('Set every day');
+  await website.fillForm({ 'Day dispatch': '06:45' });
+  await website.clickButton('Save');
+  await website.page.getByRole('row', { name: 'Friday 6:45 AM' }).waitFor();
+  await website.open('/my/dispatch');
+
+  await expect(website.page.getByRole('timer')).toHaveText(/^\d\d:\d\d:\d\d$/);
+});
