@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from 'src/components/SegmentedControl';
 import { Column } from 'src/components/Stack';
@@ -7,6 +7,7 @@ import { AnnouncementList } from 'src/features/announcements/components/Announce
 import { Discussion } from 'src/features/community/components/Discussion';
 import { ContactList } from 'src/features/contacts/components/ContactList';
 import { DocumentList } from 'src/features/documents/components/DocumentList';
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
 import { spacing } from 'src/theme/tokens';
 
 const SECTIONS = {
@@ -16,13 +17,9 @@ const SECTIONS = {
   contacts: ContactList,
 };
 
-/** The narrowest window, at the default text size, in which "Announcements" fits. */
-const MIN_WIDTH_FOR_FULL_LABELS = 375;
-
 export function CommunityScreen(): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('posts');
-  const hasFullLabels = width / fontScale >= MIN_WIDTH_FOR_FULL_LABELS;
   const ActiveSection = SECTIONS[sectionName];
 
   return (
@@ -34,7 +31,7 @@ export function CommunityScreen(): ReactNode {
           onChange={setSectionName}
           segments={[
             { value: 'posts', label: 'Posts' },
-            { value: 'announcements', label: hasFullLabels ? 'Announcements' : 'News' },
+            { value: 'announcements', label: isNarrow ? 'News' : 'Announcements' },
             { value: 'rules', label: 'Rules' },
             { value: 'contacts', label: 'Contacts' },
           ]}

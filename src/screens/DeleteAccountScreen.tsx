@@ -26,8 +26,8 @@ const DELETED_DATA = [
   { icon: NotebookPen, title: 'Your timebook', subtitle: 'On this phone and in the backup' },
   {
     icon: MessagesSquare,
-    title: 'Your posts, replies and photos',
-    subtitle: 'Other people’s replies stay',
+    title: 'Your posts and photos',
+    subtitle: 'Your replies too. Other people’s stay.',
   },
   {
     icon: UserRound,

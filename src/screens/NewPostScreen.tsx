@@ -16,7 +16,7 @@ import { useConfirmedAction } from 'src/components/useConfirmedAction';
 import { AUDIENCE_LABELS, listAudiences } from 'src/features/community/audience';
 import {
   BodyCounter,
-  DisplayNameField,
+  DISPLAY_NAME_FIELD_PROPS,
   DraftField,
   SendErrorBanner,
 } from 'src/features/community/components/MessageFields';
@@ -80,7 +80,9 @@ export function NewPostScreen({ route, navigation }: RootScreenProps<'NewPost'>)
       }
     >
       <ScrollContent>
-        {requiresDisplayName && <DisplayNameField control={control} />}
+        {requiresDisplayName && (
+          <DraftField control={control} name="displayName" {...DISPLAY_NAME_FIELD_PROPS} />
+        )}
         <Field label="Who can read it">
           <SegmentedControl
             label="Who can read it"

@@ -41,10 +41,6 @@ export const DISPLAY_NAME_FIELD_PROPS = {
   autoCorrect: false,
 } as const;
 
-export function DisplayNameField({ control }: ControlProps): ReactNode {
-  return <DraftField control={control} name="displayName" {...DISPLAY_NAME_FIELD_PROPS} />;
-}
-
 /** The input has no `maxLength`, which would cut pasted text without a word. */
 export function BodyCounter({
   control,

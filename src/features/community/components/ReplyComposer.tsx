@@ -12,7 +12,12 @@ import { createStylesHook, useTheme } from 'src/theme/theme';
 
 import { countCharacters, MAX_BODY_LENGTH } from '../messageSchema';
 import { useMessageForm } from '../useMessageForm';
-import { BodyCounter, DisplayNameField, SendErrorBanner } from './MessageFields';
+import {
+  BodyCounter,
+  DISPLAY_NAME_FIELD_PROPS,
+  DraftField,
+  SendErrorBanner,
+} from './MessageFields';
 
 const COUNTER_THRESHOLD = 1500;
 
@@ -34,7 +39,15 @@ export function ReplyComposer({ postId, onSent }: ReplyComposerProps): ReactNode
   return (
     <>
       <SendErrorBanner control={control} />
-      {requiresDisplayName && characterCount > 0 && <DisplayNameField control={control} />}
+      {requiresDisplayName && characterCount > 0 && (
+        <DraftField
+          control={control}
+          name="displayName"
+          {...DISPLAY_NAME_FIELD_PROPS}
+          placeholder="Shown on what you write"
+          hint={undefined}
+        />
+      )}
       <Row gap="sm" align="flex-end">
         <View style={[controlStyles.box, styles.box]}>
           <TextInput

@@ -19,11 +19,17 @@ import { useConfirmedAction } from 'src/components/useConfirmedAction';
 import { useServices } from 'src/hooks/useServices';
 import { createStylesHook } from 'src/theme/theme';
 import { formatTimeAgo } from 'src/utils/portTime';
+import { formatShipName } from 'src/utils/shipName';
 import { formatCount, joinDetails } from 'src/utils/text';
 
 import { REPORT_REASONS } from '../reportReasons';
 
 const CONTENT_LABELS = { post: 'Post', reply: 'Reply', photo: 'Photo' };
+
+function formatTitle({ contentType, title }: ModerationItem): string {
+  if (contentType === 'reply') return `Re: ${title || 'a deleted post'}`;
+  return contentType === 'photo' ? formatShipName(title) : title;
+}
 
 export function ReportedItem({ item }: { item: ModerationItem }): ReactNode {
   const styles = useStyles();
@@ -40,9 +46,7 @@ export function ReportedItem({ item }: { item: ModerationItem }): ReactNode {
         ))}
       </Row>
       <Column>
-        <Text variant="row">
-          {contentType === 'reply' ? `Re: ${title || 'a deleted post'}` : title}
-        </Text>
+        <Text variant="row">{formatTitle(item)}</Text>
         <Text variant="caption" color="textMuted">
           {joinDetails(
             `${CONTENT_LABELS[contentType]} by ${item.authorName}`,
