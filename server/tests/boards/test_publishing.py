@@ -130,6 +130,14 @@ async def test_morning_start_on_a_night_board_gets_a_warning(publish):
     ]
 
 
+async def test_board_with_a_mistyped_past_date_heads_the_editors_list(publish, editor):
+    await publish()
+
+    await publish(date="2016-01-11")
+
+    assert (await editor.get("/boards")).json()[0]["date"] == "2016-01-11"
+
+
 async def test_withdrawn_board_is_gone(publish, editor, worker, get_latest):
     board_id = (await publish())["board"]["id"]
     await get_latest()

@@ -171,9 +171,8 @@ async def find_latest_version(db: AsyncSession, session: DispatchSession) -> Boa
 
 
 async def list_recent_versions(db: AsyncSession) -> Sequence[BoardRecord]:
-    statement = select(BoardRecord).order_by(
-        BoardRecord.date.desc(), BoardRecord.published_at.desc()
-    )
+    """Ordered by publication, so that a board with a mistyped date can be found and withdrawn."""
+    statement = select(BoardRecord).order_by(BoardRecord.published_at.desc())
     return (await db.scalars(statement.limit(RECENT_VERSION_COUNT))).all()
 
 
