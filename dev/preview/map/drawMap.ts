@@ -18,13 +18,12 @@ const LAND_RINGS = coastline.rings.map((ring) =>
 /** Name, latitude, longitude, and the scale from which it is shown. It goes at 8 times that. */
 const LOCATION_NAMES: [string, number, number, number][] = [
   ['Pacific Ocean', 39.5, -128, 8],
-  ['Washington', 47.2, -118.6, 8],
   ['Oregon', 43.8, -120, 8],
   ['California', 37.2, -118.6, 8],
   ['Vancouver Island', 48.75, -124.1, 70],
   ['Olympic Peninsula', 47.7, -123.7, 70],
   ['Seattle', 47.66, -122.05, 70],
-  ['Tacoma', 47.247, -122.456, 1200],
+  ['Tacoma', 47.245, -122.446, 1200],
   ['Browns Point', 47.306, -122.425, 1200],
   ['Tideflats', 47.253, -122.408, 1200],
 ];

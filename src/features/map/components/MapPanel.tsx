@@ -16,11 +16,12 @@ import { VesselRow } from 'src/features/ships/components/ShipRow';
 import { VESSEL_STATUSES } from 'src/features/ships/vesselList';
 import { STATUS_LABELS } from 'src/features/ships/vesselText';
 import { getErrorMessage } from 'src/services/apiError';
+import { markerColorsByScheme } from 'src/theme/mapColors';
 import { createStylesHook, useTheme } from 'src/theme/theme';
 import { formatCount } from 'src/utils/text';
 
 import { describeFeature, type FeatureItem, listShipItems, type MapItem } from '../mapItems';
-import { FEATURE_ICONS, getStatusColor } from './MarkerIcons';
+import { FEATURE_ICONS } from './MarkerIcons';
 
 export function FeatureRow({ item }: { item: FeatureItem }): ReactNode {
   return (
@@ -100,13 +101,13 @@ export function MapPanel({ query, selectedItem, terminalsById, nowMs }: MapPanel
 
 function Legend(): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
 
   return (
     <Row wrap style={styles.legend}>
       {VESSEL_STATUSES.map((status) => (
         <Row key={status} gap="xs">
-          <ColorDot color={getStatusColor(status, colors)} />
+          <ColorDot color={markerColorsByScheme[scheme][status]} />
           <Text variant="caption">{STATUS_LABELS[status]}</Text>
         </Row>
       ))}

@@ -8,9 +8,9 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { MapFeatureKind, VesselStatus } from 'src/api/generated';
 import { Icon, type IconComponent } from 'src/components/Icon';
 import { Text } from 'src/components/Text';
-import { STATUS_TONES } from 'src/features/ships/vesselText';
+import { markerColorsByScheme } from 'src/theme/mapColors';
 import { createStylesHook, useTheme } from 'src/theme/theme';
-import { colorNamesByTone, type Colors, MIN_TOUCH_SIZE } from 'src/theme/tokens';
+import { MIN_TOUCH_SIZE } from 'src/theme/tokens';
 
 import { CAPTION_OFFSET, type CaptionSide, MAX_CAPTION_WIDTH } from '../captionLayout';
 import type { FeatureItem } from '../mapItems';
@@ -25,10 +25,6 @@ export const FEATURE_ICONS: Record<MapFeatureKind, IconComponent> = {
 const HULL_PATH =
   'M0 -14 C4 -10 5.5 -6 5.5 -2 V10.5 Q5.5 12 4 12 H-4 Q-5.5 12 -5.5 10.5 V-2 C-5.5 -6 -4 -10 0 -14 Z';
 
-export function getStatusColor(status: VesselStatus, colors: Colors): string {
-  return colors[colorNamesByTone[STATUS_TONES[status]].foreground];
-}
-
 interface ShipIconProps {
   status: VesselStatus;
   /** A ship without one is a dot, so that it does not seem to point north. */
@@ -37,8 +33,8 @@ interface ShipIconProps {
 }
 
 export function ShipIcon({ status, heading, isSelected }: ShipIconProps): ReactNode {
-  const { colors } = useTheme();
-  const color = getStatusColor(status, colors);
+  const { colors, scheme } = useTheme();
+  const color = markerColorsByScheme[scheme][status];
   const paint = { fill: color, stroke: colors.surface, strokeWidth: 1.5 };
 
   return (

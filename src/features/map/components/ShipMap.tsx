@@ -7,12 +7,13 @@ import { usePositionPolling } from 'src/features/ships/useShipData';
 import { STATUS_LABELS } from 'src/features/ships/vesselText';
 import { useIsForeground } from 'src/hooks/useIsForeground';
 import type { MapMarker, MapRegion, MapView } from 'src/services/mapView';
+import { markerColorsByScheme } from 'src/theme/mapColors';
 import { useTheme } from 'src/theme/theme';
 
 import { type CaptionSide, layOutCaptions } from '../captionLayout';
 import { describeFeature, getCaption, type MapItem } from '../mapItems';
 import { fitCamera, type Size, toScreenPoint } from '../projection';
-import { Caption, FeatureIcon, getStatusColor, ShipIcon } from './MarkerIcons';
+import { Caption, FeatureIcon, ShipIcon } from './MarkerIcons';
 
 /** Google Maps reports no error for a refused key or missing tiles: it just never loads. */
 export const MAP_LOAD_TIMEOUT_MS = 20_000;
@@ -36,7 +37,7 @@ export function ShipMap({
   onSelect,
   onLoadTimeout,
 }: ShipMapProps): ReactNode {
-  const { colors, scheme } = useTheme();
+  const { scheme } = useTheme();
   const isForeground = useIsForeground();
   const [isLoaded, setIsLoaded] = useState(false);
   const [region, setRegion] = useState(targetRegion);
@@ -104,7 +105,7 @@ export function ShipMap({
       id: `${item.id}:${side}`,
       coordinate: item.coordinate,
       anchorX: side === 'right' ? 0 : 1,
-      zIndex: 1,
+      zIndex: item === selectedItem ? 5 : 1,
       appearanceKey: [scheme, text].join(),
       content: <Caption text={text} side={side} isMuted={item.kind !== 'ship'} />,
       onPress: () => onSelect(item.id),
@@ -121,7 +122,7 @@ export function ShipMap({
   const track =
     vessel && trackPoints
       ? {
-          color: getStatusColor(vessel.status, colors),
+          color: markerColorsByScheme[scheme][vessel.status],
           coordinates: trackPoints.map(({ lat, lon }) => ({ latitude: lat, longitude: lon })),
         }
       : null;
