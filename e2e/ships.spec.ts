@@ -40,6 +40,34 @@ test('a marker shows its track and leads to the profile', async ({ phone, page }
   await expect(page.getByText('At anchor, Commencement Bay')).toBeVisible();
 });
 
+for (const [visibilityState, expectedCount] of [
+  ['visible', 1],
+  ['hidden', 0],
+] as const) {
+  test(`a ${visibilityState} map has a refresh count of ${expectedCount} after a minute`, async ({
+    phone,
+    page,
+  }) => {
+    await page.clock.install();
+    await phone.openAsGuest('/map');
+    await expect(page.getByRole('button', { name: ANCHORED_SHIP, exact: true })).toBeVisible();
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value });
+      if (value === 'hidden') document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+    let requestCount = 0;
+    page.on('request', (request) => (requestCount += Number(request.url().endsWith('/vessels'))));
+
+    await page.clock.fastForward(61_000);
+    // Any refresh starts before this later request.
+    const trackResponse = page.waitForResponse(/\/track$/);
+    await page.getByRole('button', { name: ANCHORED_SHIP, exact: true }).click();
+    await trackResponse;
+
+    expect(requestCount).toBe(expectedCount);
+  });
+}
+
 test('dragging pans the map', async ({ phone, page }) => {
   await phone.openAsGuest('/map');
   const marker = page.getByRole('button', { name: ANCHORED_SHIP, exact: true });
