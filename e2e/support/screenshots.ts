@@ -6,17 +6,25 @@ import { ROOT_DIRECTORY } from '../../dev/scripts/projectPaths';
 
 const ANIMATION_DURATION_MS = 400;
 
-/** `TEXT_SCALE=1.5` enlarges all text, as the phone's accessibility setting would. */
+/**
+ * `TEXT_SCALE=1.5` enlarges text as the phone's accessibility setting would. The browser ignores
+ * `maxFontSizeMultiplier` and `adjustsFontSizeToFit`, so they are read from React's props.
+ */
 async function scaleText(page: Page, scale: number): Promise<void> {
-  await page.evaluate((factor) => {
-    const elements = document.querySelectorAll<HTMLElement>(
-      'div[dir="auto"]:not([data-scaled]), h1[dir]:not([data-scaled]), input:not([data-scaled])',
-    );
-    for (const element of elements) {
+  await page.evaluate((requestedScale) => {
+    const selector = ':is([dir="auto"], input, textarea):not([data-scaled])';
+    for (const element of document.querySelectorAll<HTMLElement>(selector)) {
+      const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      const props = { ...fiber?.return?.memoizedProps, ...fiber?.return?.return?.memoizedProps };
+      const factor = Math.min(requestedScale, props.maxFontSizeMultiplier ?? Infinity);
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.scaled = 'true';
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+      if (props.adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
+        const fitRatio = (element.clientWidth - 1) / element.scrollWidth;
+        element.style.fontSize = `${parseFloat(element.style.fontSize) * fitRatio}px`;
+      }
     }
   }, scale);
 }
@@ -25,8 +33,8 @@ async function scaleText(page: Page, scale: number): Promise<void> {
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    if (process.env.TEXT_SCALE) await scaleText(page, Number(process.env.TEXT_SCALE));
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    if (process.env.TEXT_SCALE) await scaleText(page, Number(process.env.TEXT_SCALE));
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`),
     });

@@ -35,8 +35,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 variant="small"
                 color={isActive ? 'text' : 'textMuted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                style={!isActive && styles.inactiveLabel}
+                maxFontSizeMultiplier={1}
+                style={[styles.label, !isActive && styles.inactiveLabel]}
               >
                 {name}
               </Text>
@@ -57,7 +57,7 @@ const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 3, paddingVertical: spacing.sm },
   iconBox: {
-    width: 56,
+    width: 52,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
@@ -65,5 +65,6 @@ const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
     overflow: 'hidden',
   },
   activeIconBox: { backgroundColor: colors.accentFill },
+  label: { fontSize: 11 },
   inactiveLabel: { fontWeight: '500' },
 }));

@@ -71,7 +71,7 @@ function Countdown({ targetMs }: { targetMs: number }): ReactNode {
   const nowMs = useNow(1_000);
 
   return (
-    <Text role="timer" variant="figure">
+    <Text role="timer" variant="figure" numberOfLines={1} adjustsFontSizeToFit>
       {formatCountdown(targetMs - nowMs)}
     </Text>
   );
