@@ -39,15 +39,16 @@ async function readContents<Content>(
   return row ? JSON.parse(row.contents) : [];
 }
 
+/** Runs after every edit, so each query reads a partial index instead of the table. */
 export async function readPendingChanges(transaction: SqlExecutor): Promise<PendingChanges> {
   const [row] = await transaction.query<{ count: number }>(
-    'SELECT COUNT(*) AS count FROM records WHERE is_dirty OR is_deletion_pending',
+    'SELECT COUNT(*) AS count FROM records WHERE is_dirty',
   );
-  const pendingRows = await transaction.query<{ id: string }>(
-    'SELECT id FROM records WHERE is_deletion_pending',
+  const pendingRows = await transaction.query<{ id: string; isDirty: number }>(
+    'SELECT id, is_dirty AS isDirty FROM records WHERE is_deletion_pending',
   );
   return {
-    waitingChangeCount: row?.count ?? 0,
+    waitingChangeCount: (row?.count ?? 0) + pendingRows.filter(({ isDirty }) => !isDirty).length,
     pendingDeletionIds: pendingRows.map(({ id }) => id),
   };
 }

@@ -76,6 +76,12 @@ test('a deleted shift stays hidden after a restart during its undo', async () =>
   expect(phone.state.records).toMatchObject({ shifts: [], pendingDeletionIds: [shift.id] });
 });
 
+test('a shift that is both new and being deleted is one waiting change', async () => {
+  await phone.dispatch(deleteShift(shift.id));
+
+  expect(phone.state.records.waitingChangeCount).toBe(1);
+});
+
 test('undo brings the shift back under its id', async () => {
   await phone.dispatch(deleteShift(shift.id));
 

@@ -19,6 +19,7 @@ const MIGRATIONS = [
    CREATE INDEX records_natural_key ON records (natural_key);
    CREATE INDEX records_edited ON records (id) WHERE edited_at IS NOT NULL;
    CREATE INDEX records_dirty ON records (id) WHERE is_dirty;
+   CREATE INDEX records_pending ON records (id) WHERE is_deletion_pending;
 
    CREATE VIEW visible_records AS
      SELECT * FROM records WHERE content IS NOT NULL AND NOT is_deletion_pending;

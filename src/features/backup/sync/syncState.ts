@@ -13,21 +13,25 @@ export interface SyncState {
   cursor: number;
   lastSyncedAt: number | null;
   unreadableCount: number;
-  /** Shifts on this device that have been through a sync. */
-  syncedShiftCount: number;
 }
 
 export async function readSyncState(transaction: SqlExecutor): Promise<SyncState> {
   const [state] = await transaction.query<SyncState>(
     `SELECT cloud_key_id AS cloudKeyId, cloud_shift_count AS cloudShiftCount, key_id AS keyId,
        epoch, cursor, last_synced_at AS lastSyncedAt,
-       (SELECT COUNT(*) FROM unreadable_records) AS unreadableCount,
-       (SELECT COUNT(*) FROM visible_records WHERE record_type = 'shift' AND updated_at > 0)
-         AS syncedShiftCount
+       (SELECT COUNT(*) FROM unreadable_records) AS unreadableCount
      FROM sync_state`,
   );
   if (!state) throw new Error('sync_state must have 1 row, got 0');
   return state;
+}
+
+/** Counts the shifts on this device that have been through a sync. It scans the whole table. */
+export async function countSyncedShifts(transaction: SqlExecutor): Promise<number> {
+  const [row] = await transaction.query<{ count: number }>(
+    "SELECT COUNT(*) AS count FROM visible_records WHERE record_type = 'shift' AND updated_at > 0",
+  );
+  return row?.count ?? 0;
 }
 
 export async function writeCloudCopy(

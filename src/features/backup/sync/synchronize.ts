@@ -4,7 +4,13 @@ import { hasErrorCode } from '../errors';
 import type { BackupSummary, CloudCopyReference, DeviceKey } from '../types';
 import type { BackupContext } from './context';
 import { resolveTrivialDuplicates } from './resolveDuplicates';
-import { readSyncState, startEpoch, writeCloudCopy, writeLastSyncedAt } from './syncState';
+import {
+  countSyncedShifts,
+  readSyncState,
+  startEpoch,
+  writeCloudCopy,
+  writeLastSyncedAt,
+} from './syncState';
 import {
   pullRecords,
   pushRecords,
@@ -29,14 +35,16 @@ export async function readBackupSummary(context: BackupContext): Promise<BackupS
   const deviceKeyId = (await context.keyStore.readKey())?.backupKey.keyId ?? null;
   const state = await context.database.runTransaction(readSyncState);
   const isLocked = state.cloudKeyId !== null && state.cloudKeyId !== deviceKeyId;
-  const isRestorePending = isLocked || state.lastSyncedAt === null;
-  const missingShiftCount = Math.max(0, state.cloudShiftCount - state.syncedShiftCount);
+  const isRestorePending = state.cloudShiftCount > 0 && (isLocked || state.lastSyncedAt === null);
+  const missingShiftCount = isRestorePending
+    ? state.cloudShiftCount - (await context.database.runTransaction(countSyncedShifts))
+    : 0;
 
   return {
     mode: isLocked ? 'locked' : deviceKeyId ? 'on' : 'off',
     lastSyncedAt: state.keyId === deviceKeyId ? state.lastSyncedAt : null,
     cloudShiftCount: state.cloudShiftCount,
-    lockedShiftCount: isRestorePending ? missingShiftCount : 0,
+    lockedShiftCount: Math.max(0, missingShiftCount),
     unreadableCount: state.unreadableCount,
   };
 }
