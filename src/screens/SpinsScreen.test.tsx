@@ -5,6 +5,11 @@ import { renderApp, restartApp } from 'src/testing/renderApp';
 import { createSpinDays } from 'src/testing/spinFixtures';
 import { ErrorResponse } from 'src/testing/testServices';
 
+// Metro takes the library's source. In its compiled form, Babel cannot find the worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 const SPINS = {
   workNumber: '9000001',
   name: null,

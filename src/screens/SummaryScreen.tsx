@@ -9,16 +9,14 @@ import { SummaryContent } from 'src/features/summary/components/SummaryContent';
 import { useDispatchSummary } from 'src/features/summary/useDispatchSummary';
 import { useToday } from 'src/hooks/useNow';
 import type { RootScreenProps } from 'src/navigation/routes';
-import { addDays, isPlainDate } from 'src/utils/plainDate';
+import { addDays } from 'src/utils/plainDate';
 
 export function SummaryScreen({
   navigation,
   route: { params },
 }: RootScreenProps<'Summary'>): ReactNode {
   const today = useToday();
-  // A deep link can hold anything.
-  const date = params?.date && isPlainDate(params.date) ? params.date : today;
-  const session = params?.session === 'Night' ? 'Night' : 'Day';
+  const { date = today, session = 'Day' } = params ?? {};
   const query = useDispatchSummary({ date, session });
 
   return (

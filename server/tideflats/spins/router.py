@@ -34,7 +34,7 @@ from tideflats.spins.schemas import (
 )
 from tideflats.spins.sheet_parsing import SPIN_COLUMNS, get_spin_list
 
-# Stops an account from copying a whole list one number at a time.
+# Slows down an account that tries to copy a list one look-up at a time.
 LOOKUP_LIMIT = RateLimit("work-number-lookup", 100, dt.timedelta(hours=1), "Too many look-ups.")
 
 

@@ -4,7 +4,7 @@ import { ArchiveScreen } from 'src/screens/ArchiveScreen';
 import { SummaryScreen } from 'src/screens/SummaryScreen';
 import { TapeScreen } from 'src/screens/TapeScreen';
 import { TapesScreen } from 'src/screens/TapesScreen';
-import type { PlainDate } from 'src/utils/plainDate';
+import { isPlainDate, type PlainDate } from 'src/utils/plainDate';
 
 import type { ScreenGroup } from '../screenGroup';
 
@@ -14,6 +14,8 @@ export type TapeRoutes = {
   Archive: ArchiveFilters | undefined;
   Summary: { date?: PlainDate; session?: DispatchSession } | undefined;
 };
+
+const parseDate = (text: string): PlainDate | undefined => (isPlainDate(text) ? text : undefined);
 
 const tapePrompt = {
   screenTitle: 'Tapes',
@@ -32,6 +34,7 @@ export const tapeScreens: ScreenGroup<TapeRoutes> = {
   Archive: {
     component: ArchiveScreen,
     path: 'archive',
+    parse: { startDate: parseDate, endDate: parseDate },
     guestAccess: {
       screenTitle: 'Archive',
       title: 'Look back',
@@ -41,6 +44,7 @@ export const tapeScreens: ScreenGroup<TapeRoutes> = {
   Summary: {
     component: SummaryScreen,
     path: 'summary',
+    parse: { date: parseDate, session: (text: string) => (text === 'Night' ? text : 'Day') },
     guestAccess: {
       screenTitle: 'Summary',
       title: 'See how dispatch went',

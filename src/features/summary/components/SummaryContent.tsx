@@ -17,7 +17,7 @@ import { TintedIconTile } from 'src/components/Tile';
 import { BOARD_KIND_LABELS } from 'src/features/dispatch/boardSummary';
 import { selectPayTables } from 'src/features/referenceData/referenceDataSelectors';
 import { useAppSelector } from 'src/hooks/redux';
-import { formatDateWithYear, formatLongDate, formatWeekday } from 'src/utils/plainDate';
+import { formatDateWithYear, formatWeekday } from 'src/utils/plainDate';
 import { formatClockTime } from 'src/utils/portTime';
 import { formatShipName } from 'src/utils/shipName';
 import { formatCount, formatInteger, formatSignedInteger, joinDetails } from 'src/utils/text';
@@ -34,7 +34,7 @@ export function SummaryContent({ summary }: { summary: DispatchSummary }): React
         <EmptyState
           icon={ChartColumn}
           title={`No ${session.toLowerCase()} board`}
-          message={`Nothing is posted for ${formatLongDate(date)}. Try another day or session.`}
+          message={`Nothing is posted for ${formatDateWithYear(date)}. Try another day or session.`}
         />
       </>
     );

@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -35,6 +35,8 @@ interface WatchRowProps {
 export function WatchRow({ item, today, onPress, onMove, onRemove }: WatchRowProps): ReactNode {
   const styles = useStyles();
   const startDrag = useReorderableDrag();
+  // The row takes no press from the start of a swipe until it has closed again.
+  const hasSwipedRef = useRef(false);
   const [todaySpins, tomorrowSpins] = getSpinWeek(item.days, today).map(({ day }) => day);
   const details = joinDetails(
     item.workNumber,
@@ -45,6 +47,8 @@ export function WatchRow({ item, today, onPress, onMove, onRemove }: WatchRowPro
     <View style={styles.spacing}>
       <ReanimatedSwipeable
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => (hasSwipedRef.current = true)}
+        onSwipeableClose={() => (hasSwipedRef.current = false)}
         containerStyle={styles.card}
         renderRightActions={(_progress, _translation, swipeable) => (
           <Touchable
@@ -69,7 +73,7 @@ export function WatchRow({ item, today, onPress, onMove, onRemove }: WatchRowPro
             onAccessibilityAction={({ nativeEvent: { actionName } }) =>
               actionName === 'remove' ? onRemove() : onMove(actionName === 'moveUp' ? -1 : 1)
             }
-            onPress={onPress}
+            onPress={() => hasSwipedRef.current || onPress()}
             delayLongPress={DRAG_DELAY_MS}
             onLongPress={() => {
               playSelectionHaptic();
@@ -132,7 +136,7 @@ const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
     paddingRight: spacing.lg,
     paddingVertical: spacing.md,
   },
-  status: { maxWidth: '40%' },
+  status: { maxWidth: '30%' },
   removeButton: {
     alignItems: 'center',
     justifyContent: 'center',
