@@ -1,13 +1,13 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import type { Document } from 'src/api/generated';
 import { HighlightedText } from 'src/components/HighlightedText';
 import { IconButton } from 'src/components/IconButton';
-import { ListContent } from 'src/components/ScrollContent';
 import { SearchField } from 'src/components/SearchField';
 import { Column, Row } from 'src/components/Stack';
 import { Text } from 'src/components/Text';
@@ -16,6 +16,7 @@ import { createStylesHook } from 'src/theme/theme';
 import { formatDateWithYear } from 'src/utils/plainDate';
 import { getPortDate } from 'src/utils/portTime';
 
+import { findPartIndex, listPartStartIndexes } from '../documentParts';
 import {
   type DocumentBlock,
   findMatchingIndexes,
@@ -24,6 +25,8 @@ import {
   parseSearchTerms,
 } from '../documentSearch';
 
+/** Leaves the lines before a match in view. */
+const MATCH_TOP_OFFSET = 80;
 const BLOCK_VARIANTS = { title: 'value', heading: 'row', paragraph: 'body' } as const;
 
 interface DocumentReaderProps {
@@ -41,8 +44,7 @@ export function DocumentReader({
   initialBlockIndex,
 }: DocumentReaderProps): ReactNode {
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<DocumentBlock>>(null);
-  const [isListLoaded, setIsListLoaded] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [typedText, setTypedText] = useState(initialSearchText);
   const [chosenIndex, setChosenIndex] = useState(initialBlockIndex);
   const searchText = useDebouncedValue(typedText);
@@ -53,25 +55,41 @@ export function DocumentReader({
   const matchPosition = Math.max(0, matchingIndexes.indexOf(chosenIndex ?? -1));
   const currentIndex = matchingIndexes[matchPosition];
 
-  useEffect(() => {
-    if (!isListLoaded || currentIndex === undefined) return;
-    void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.2 });
-  }, [isListLoaded, currentIndex]);
+  const partStartIndexes = useMemo(() => listPartStartIndexes(blocks), [blocks]);
+  const [shownBlockIndex, setShownBlockIndex] = useState(0);
+  const [followedIndex, setFollowedIndex] = useState<number>();
+  if (currentIndex !== followedIndex) {
+    setFollowedIndex(currentIndex);
+    if (currentIndex !== undefined) setShownBlockIndex(currentIndex);
+  }
+  const partIndex = findPartIndex(partStartIndexes, shownBlockIndex);
+  const partStartIndex = partStartIndexes[partIndex] ?? 0;
+
+  const scrollToMatch = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(0, nativeEvent.layout.y - MATCH_TOP_OFFSET),
+      animated: false,
+    });
 
   const stepMatch = (step: 1 | -1): void =>
     setChosenIndex(matchingIndexes.at((matchPosition + step) % matchingIndexes.length));
 
-  const renderBlock = ({ item, index }: { item: DocumentBlock; index: number }): ReactElement => (
-    <View style={[styles.block, styles[item.type]]}>
+  const renderBlock = (block: DocumentBlock, index: number): ReactElement => (
+    <View
+      // A block mounts anew when it becomes the current match, so that it reports its position.
+      key={index === currentIndex ? `match:${index}` : index}
+      onLayout={index === currentIndex ? scrollToMatch : undefined}
+      style={[styles.block, styles[block.type]]}
+    >
       {index === currentIndex && <View style={styles.currentMarker} />}
       <HighlightedText
-        role={item.type === 'paragraph' ? undefined : 'heading'}
-        variant={BLOCK_VARIANTS[item.type]}
+        role={block.type === 'paragraph' ? undefined : 'heading'}
+        variant={BLOCK_VARIANTS[block.type]}
         isTabular={false}
         selectable
-        segments={highlightTerms(item.text, terms)}
+        segments={highlightTerms(block.text, terms)}
       />
-      {item.type === 'title' && (
+      {block.type === 'title' && (
         <Text variant="caption" color="textMuted">
           Updated {formatDateWithYear(getPortDate(document.updatedAt))}
         </Text>
@@ -96,15 +114,25 @@ export function DocumentReader({
           />
         )}
       </View>
-      <ListContent
-        ref={listRef}
-        data={blocks}
-        renderItem={renderBlock}
-        getItemType={(block) => block.type}
-        ListHeaderComponent={banner}
+      <ScrollView
+        key={partIndex}
+        ref={scrollViewRef}
         keyboardDismissMode="on-drag"
-        onLoad={() => setIsListLoaded(true)}
-      />
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {banner}
+        {blocks
+          .slice(partStartIndex, partStartIndexes[partIndex + 1])
+          .map((block, offset) => renderBlock(block, partStartIndex + offset))}
+      </ScrollView>
+      {partStartIndexes.length > 1 && (
+        <PartStepper
+          partIndex={partIndex}
+          partCount={partStartIndexes.length}
+          onChange={(index) => setShownBlockIndex(partStartIndexes[index] ?? 0)}
+        />
+      )}
     </Column>
   );
 }
@@ -141,8 +169,45 @@ function MatchStepper({ position, matchCount, onStep }: MatchStepperProps): Reac
   );
 }
 
+interface PartStepperProps {
+  partIndex: number;
+  partCount: number;
+  onChange: (partIndex: number) => void;
+}
+
+function PartStepper({ partIndex, partCount, onChange }: PartStepperProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Row justify="space-between" style={styles.partStepper}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous part"
+        isDisabled={partIndex === 0}
+        onPress={() => onChange(partIndex - 1)}
+      />
+      <Text variant="bodyStrong" aria-live="polite" isTabular>
+        Part {partIndex + 1} of {partCount}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        label="Next part"
+        isDisabled={partIndex === partCount - 1}
+        onPress={() => onChange(partIndex + 1)}
+      />
+    </Row>
+  );
+}
+
 const useStyles = createStylesHook(({ colors, spacing }) => ({
   search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  partStepper: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   block: { gap: spacing.xs, paddingHorizontal: spacing.md },
   title: { marginTop: spacing.md, marginBottom: spacing.xs },
   heading: { marginTop: spacing.xl },
