@@ -8,17 +8,20 @@ import { ScrollContent } from 'src/components/ScrollContent';
 import { Section } from 'src/components/SectionHeader';
 import { Skeleton } from 'src/components/Skeleton';
 import { SummaryCard } from 'src/components/SummaryCard';
+import { Text } from 'src/components/Text';
 import { PlanActions } from 'src/features/billing/components/PlanActions';
 import { PlanBenefits } from 'src/features/billing/components/PlanBenefits';
 import { describePlan } from 'src/features/billing/planText';
 import { FREE_SHIFT_LIMIT, hasUnlimitedShifts } from 'src/features/billing/shiftAllowance';
 import { useEntitlementQuery, useShiftAllowance } from 'src/features/billing/useEntitlement';
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
 
 export function ManagePlanScreen(): ReactNode {
   const query = useEntitlementQuery();
   const allowance = useShiftAllowance();
   const { status, shiftCount } = allowance;
   const { title, detail } = describePlan(query.currentData, allowance);
+  const isNarrow = useIsNarrow();
 
   return (
     <Screen title="Manage plan" footer={query.currentData && <PlanActions />}>
@@ -29,7 +32,7 @@ export function ManagePlanScreen(): ReactNode {
             <>
               <SummaryCard
                 label="Your plan"
-                figure={title}
+                figure={isNarrow ? <Text variant="value">{title}</Text> : title}
                 caption={detail}
                 badge={hasUnlimitedShifts(status) && <Pill label="Active" tone="success" hasDot />}
               >

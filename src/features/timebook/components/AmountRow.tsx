@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ListRow, type ListRowProps } from 'src/components/ListRow';
 import { Column, Row } from 'src/components/Stack';
 import { Text } from 'src/components/Text';
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
 import { type ColorName, spacing } from 'src/theme/tokens';
 import type { PlainDate } from 'src/utils/plainDate';
 
 import { formatPayAmount } from '../formatTotals';
 import { DateTile } from './DateTile';
-
-/** The screen width, at the standard text size, that fits the amount beside the title. */
-const MIN_SIDE_BY_SIDE_WIDTH = 330;
 
 interface AmountRowProps extends Omit<ListRowProps, 'leading' | 'trailing'> {
   date: PlainDate;
@@ -21,11 +19,10 @@ interface AmountRowProps extends Omit<ListRowProps, 'leading' | 'trailing'> {
   captionColor?: ColorName;
 }
 
-/** A dated list row that ends in an amount. With large text the amount moves under the title. */
+/** A dated list row that ends in an amount. On a narrow screen the amount moves under the title. */
 export function AmountRow(props: AmountRowProps): ReactNode {
   const { date, amountCents, caption, captionColor, titleBadge, ...rowProps } = props;
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrow();
 
   const amount = (
     <>
