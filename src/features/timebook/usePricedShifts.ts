@@ -7,6 +7,7 @@ import { useAppSelector } from 'src/hooks/redux';
 
 import { groupIntoPayWeeks, type PayWeek } from './payWeeks';
 import { type PricedShift, priceShifts } from './pricedShifts';
+import { getRecentWork } from './shiftDefaults';
 
 const selectPricedShifts = createSelector(
   [selectShifts, selectPayTables, selectIsHolidayPayEnabled],
@@ -15,6 +16,11 @@ const selectPricedShifts = createSelector(
 
 const selectPayWeeks = createSelector([selectPricedShifts, selectPayTables], groupIntoPayWeeks);
 
+const selectOwnBaseRateCents = createSelector(
+  [selectPricedShifts],
+  (pricedShifts) => getRecentWork(pricedShifts).lastShift?.baseRateCents ?? null,
+);
+
 /** The shifts that count, newest first. All screens share one computation. */
 export function usePricedShifts(): readonly PricedShift[] {
   return useAppSelector(selectPricedShifts);
@@ -22,4 +28,9 @@ export function usePricedShifts(): readonly PricedShift[] {
 
 export function usePayWeeks(): readonly PayWeek[] {
   return useAppSelector(selectPayWeeks);
+}
+
+/** The replaced base rate that a new shift starts with. Null is the standard rate. */
+export function useOwnBaseRateCents(): number | null {
+  return useAppSelector(selectOwnBaseRateCents);
 }
