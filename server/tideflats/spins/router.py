@@ -8,11 +8,12 @@ from fastapi import APIRouter, Depends, Query, Request
 
 from tideflats.auth.dependencies import EDITOR_ONLY, CurrentUser
 from tideflats.core.context import Context, DatabaseSession, IsDryRun
-from tideflats.core.rate_limits import RateLimit, enforce_rate_limit
+from tideflats.core.rate_limits import enforce_rate_limit
 from tideflats.core.schemas import BoundedDate
 from tideflats.core.tables.reader import MAX_TABLE_BYTES, read_table
 from tideflats.core.uploads import BINARY_REQUEST_BODY, read_upload
 from tideflats.spins import clerk_earnings, lift_list, sheets, watch_list
+from tideflats.spins.lookups import LOOKUP_LIMIT
 from tideflats.spins.models import SpinList
 from tideflats.spins.positions import load_worker_spins
 from tideflats.spins.schemas import (
@@ -33,9 +34,6 @@ from tideflats.spins.schemas import (
     WorkerSpins,
 )
 from tideflats.spins.sheet_parsing import SPIN_COLUMNS, get_spin_list
-
-# Slows down an account that tries to copy a list one look-up at a time.
-LOOKUP_LIMIT = RateLimit("work-number-lookup", 100, dt.timedelta(hours=1), "Too many look-ups.")
 
 
 async def count_lookup(context: Context, user: CurrentUser) -> None:
