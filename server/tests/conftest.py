@@ -10,6 +10,7 @@ import httpx2
 import psycopg
 import pytest
 from hypothesis import settings as hypothesis_settings
+from sqlalchemy import func, update
 
 from dev.app import create_dev_services
 from dev.databases import create_temporary_database
@@ -25,6 +26,7 @@ from dev.settings import DevSettings
 from tests.support import ApiClient, RecordingSocket
 from tideflats.accounts.models import User
 from tideflats.app import create_app
+from tideflats.auth.models import UserSession
 from tideflats.auth.sessions import create_session
 from tideflats.core.enums import WorkerClass
 from tideflats.migrations.runner import migrate_database
@@ -125,6 +127,11 @@ def create_worker(context, create_client):
             db.add(user)
             await db.flush()
             result = await create_session(db, context.settings, user, "Test phone")
+            # PostgreSQL's clock decides expiry, and a test may have travelled to a date long past.
+            last_seen_at = func.greatest(UserSession.last_seen_at, func.now())
+            await db.execute(
+                update(UserSession).filter_by(user_id=user.id).values(last_seen_at=last_seen_at)
+            )
         client = await create_client(result.token)
         client.user = user
         return client

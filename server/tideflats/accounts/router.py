@@ -6,7 +6,9 @@ from tideflats.accounts import service
 from tideflats.accounts.schemas import Editor, EditorGrant, Profile, ProfileUpdate
 from tideflats.audit.service import add_audit_account
 from tideflats.auth.dependencies import EDITOR_ONLY, CurrentUser
-from tideflats.core.context import DatabaseSession
+from tideflats.core.context import Context, DatabaseSession
+from tideflats.core.rate_limits import enforce_rate_limit
+from tideflats.spins.lookups import LOOKUP_LIMIT
 
 profile_router = APIRouter(prefix="/profile", tags=[service.PROFILE_TAG])
 editors_router = APIRouter(prefix="/editors", tags=["Editors"], dependencies=[EDITOR_ONLY])
@@ -18,7 +20,12 @@ async def get_profile(user: CurrentUser) -> Profile:
 
 
 @profile_router.patch("")
-async def update_profile(user: CurrentUser, db: DatabaseSession, body: ProfileUpdate) -> Profile:
+async def update_profile(
+    user: CurrentUser, context: Context, db: DatabaseSession, body: ProfileUpdate
+) -> Profile:
+    if body.work_number not in (None, user.work_number):
+        # A new number counts as a lookup, because GET /spins/mine then shows its spins.
+        await enforce_rate_limit(context, LOOKUP_LIMIT, user.id)
     await service.update_profile(db, user, body)
     return Profile.model_validate(user)
 

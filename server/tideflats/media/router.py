@@ -4,6 +4,9 @@ from fastapi.responses import FileResponse
 from tideflats.core.context import Context
 from tideflats.core.errors import ForbiddenError, NotFoundError
 
+# Python's own table lacks .m4a unless the system provides it.
+MEDIA_TYPES = {".jpg": "image/jpeg", ".m4a": "audio/mp4", ".mp3": "audio/mpeg", ".wav": "audio/wav"}
+
 router = APIRouter(prefix="/media", tags=["Media"])
 
 
@@ -19,4 +22,4 @@ async def get_media_file(
     if not path.is_file():
         raise NotFoundError("This file was removed.")
     headers = {"Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff"}
-    return FileResponse(path, headers=headers)
+    return FileResponse(path, headers=headers, media_type=MEDIA_TYPES.get(path.suffix))
