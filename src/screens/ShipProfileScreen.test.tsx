@@ -3,8 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createBoard, createJob } from 'src/testing/boardFixtures';
 import { setClock } from 'src/testing/clock';
 import { renderApp } from 'src/testing/renderApp';
+import { renderTimebook } from 'src/testing/renderTimebook';
 import { createPhoto, createVesselProfile, SHIP_FIXTURE_TIME } from 'src/testing/shipFixtures';
 import { createFakePhotoPicker } from 'src/testing/shipServices';
+import { createShift } from 'src/testing/timebookFixtures';
 
 beforeEach(() => setClock(SHIP_FIXTURE_TIME));
 
@@ -106,6 +108,20 @@ test('another member’s photo can be reported but not deleted', async () => {
   fireEvent.press(screen.getByLabelText('Report photo'));
 
   expect(await screen.findByText(/Block this person/)).toBeOnTheScreen();
+});
+
+test('a worker sees only their shifts on this ship, however they typed its name', async () => {
+  await renderTimebook({
+    path: 'ships/star',
+    responses: { 'GET /vessels/star': createVesselProfile() },
+    shifts: [
+      createShift({ date: '2026-10-14', vesselName: 'Example Star' }),
+      createShift({ date: '2026-10-15', vesselName: 'M/V example-star', minutes: 300 }),
+      createShift({ date: '2026-10-16', vesselName: 'Example Starling' }),
+    ],
+  });
+
+  expect(await screen.findByText('2 shifts · 13 h')).toBeOnTheScreen();
 });
 
 test('a job links to its ship’s profile', async () => {

@@ -72,7 +72,7 @@ async def _upsert_rows(
     statement = statement.on_conflict_do_update(
         index_elements=[key], set_={column: statement.excluded[column] for column in columns}
     )
-    # Unlike the session, the connection sends None as NULL and all rows in one statement.
+    # The session's bulk insert would split the rows into groups by which values are None.
     await (await db.connection()).execute(statement, rows)
 
 

@@ -92,7 +92,7 @@ export function AddPhoto({ vesselId }: { vesselId: string }): ReactNode {
       {state.status === 'denied' && (
         <Banner
           icon={CameraOff}
-          message={`Tideflats is not allowed to use your ${state.source}. Turn it on in Settings.`}
+          message={`Allow Tideflats to use your ${state.source}.`}
           action={{ label: 'Open settings', onPress: photoPicker.openSettings }}
         />
       )}

@@ -127,10 +127,12 @@ export function VesselRadar(): ReactNode {
       renderItem={({ item: { vessel, date, isFirst, isLast }, index }) => (
         <>
           {isFirst && (
-            <Row wrap align="baseline" justify="space-between">
+            <Row wrap align="flex-end" justify="space-between">
               <SectionHeader title={formatRelativeDate(date, today)} />
               {index === 0 && list && (
-                <FeedAge lastFeedMessageAt={list.lastFeedMessageAt} nowMs={nowMs} />
+                <Column style={styles.feedAge}>
+                  <FeedAge lastFeedMessageAt={list.lastFeedMessageAt} nowMs={nowMs} />
+                </Column>
               )}
             </Row>
           )}
@@ -148,4 +150,7 @@ export function VesselRadar(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ headerWithoutItems: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  headerWithoutItems: { marginBottom: spacing.md },
+  feedAge: { flexShrink: 1, minHeight: 22, justifyContent: 'center', marginBottom: spacing.sm },
+});
