@@ -1,5 +1,6 @@
 """Reconciles an uploaded schedule with the stored calls: adds, moves and cancels."""
 
+import asyncio
 import datetime as dt
 from collections import Counter, defaultdict
 from dataclasses import dataclass
@@ -40,7 +41,8 @@ class Change:
 
 async def import_schedule(db: AsyncSession, table: Table, *, is_dry_run: bool) -> ScheduleUpload:
     report = UploadReport.create_for_table(table, is_dry_run=is_dry_run)
-    calls_by_vessel = parse_schedule(table.rows, await load_terminal_lookup(db), report)
+    terminals = await load_terminal_lookup(db)
+    calls_by_vessel = await asyncio.to_thread(parse_schedule, table.rows, terminals, report)
     await acquire_transaction_lock(db, VESSELS_LOCK)
     records = await db.scalars(
         select(VesselRecord).where(VesselRecord.normalized_name.in_(calls_by_vessel))
@@ -86,7 +88,7 @@ async def _plan_changes(
 
     changes = []
     for name, calls in calls_by_vessel.items():
-        changes += _match_calls(calls, records_by_vessel[name], now)
+        changes += await asyncio.to_thread(_match_calls, calls, records_by_vessel[name], now)
 
     if max(call.depart or call.arrive for call in all_calls) < now:
         return changes  # A past schedule says nothing about coming calls.
