@@ -177,3 +177,12 @@ async def test_removing_photo_deletes_its_files(editor, author, db, settings):
 
 async def test_reviewing_missing_content_is_404(editor):
     assert (await editor.post(f"/moderation/items/post/{uuid.uuid4()}/restore")).status_code == 404
+
+
+async def test_reports_of_deleted_accounts_hide_nothing(worker, create_worker, post_id):
+    for _ in range(3):
+        reporter = await create_worker(email="reporter@example.com")
+        (await send_report(reporter, "post", post_id)).raise_for_status()
+        await reporter.delete("/account")
+
+    assert await list_titles(worker) == ["Parking"]

@@ -83,10 +83,12 @@ async def create_report(
         .values(user_id=reporter.id, reason=report.reason, **{table.report_column.key: content.id})
         .on_conflict_do_nothing()
     )
+    # A closed account does not count: its address can at once sign in and report again.
     open_report_count = await db.scalar(
-        select(func.count()).where(
-            table.report_column == content.id, ReportRecord.reviewed_at.is_(None)
-        )
+        select(func.count())
+        .join_from(ReportRecord, User)
+        .where(table.report_column == content.id, ReportRecord.reviewed_at.is_(None))
+        .where(User.deleted_at.is_(None))
     )
     if (open_report_count or 0) >= REPORT_COUNT_TO_HIDE and not content.is_hidden:
         content.is_hidden = True
