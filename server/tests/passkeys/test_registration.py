@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.passkeys.support import (
@@ -76,3 +78,14 @@ async def test_worker_cannot_remove_passkey_of_another(worker, create_worker):
     await (await create_worker()).delete(f"/passkeys/{passkey['id']}")
 
     assert await list_passkey_names(worker) == ["Pixel"]
+
+
+async def test_ceremonies_started_together_stop_at_ten_passkeys(worker):
+    exchanges = [
+        await run_page(worker, "/passkeys/registrations", Authenticator().create_credential)
+        for _ in range(12)
+    ]
+
+    await asyncio.gather(*(worker.post("/passkeys", json=exchange) for exchange in exchanges))
+
+    assert len(await list_passkey_names(worker)) == 10

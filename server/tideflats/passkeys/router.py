@@ -60,7 +60,9 @@ async def finish_passkey_registration(
 ) -> Passkey:
     """Save the passkey that the page created, under the name `deviceName`."""
     ceremony = await ceremonies.consume_code(db, body, user.id)
-    passkey = await service.finish_registration(db, context.settings, ceremony, body.device_name)
+    passkey = await service.finish_registration(
+        db, context.settings, user.id, ceremony, body.device_name
+    )
     return Passkey.model_validate(passkey)
 
 

@@ -26,6 +26,7 @@ from webauthn.helpers.structs import (
 )
 
 from tideflats.accounts.models import User
+from tideflats.core.database import acquire_transaction_lock
 from tideflats.core.errors import ConflictError, InvalidInputError
 from tideflats.core.port_time import get_current_time
 from tideflats.core.settings import Settings
@@ -44,12 +45,16 @@ async def delete_passkey(db: AsyncSession, user_id: uuid.UUID, passkey_id: uuid.
     await db.execute(delete(PasskeyRecord).filter_by(id=passkey_id, user_id=user_id))
 
 
-async def start_registration(db: AsyncSession, settings: Settings, user: User) -> CeremonyRecord:
-    passkeys = await list_passkeys(db, user.id)
+def _check_passkey_limit(passkeys: Sequence[PasskeyRecord]) -> None:
     if len(passkeys) >= MAX_PASSKEY_COUNT:
         raise ConflictError(
             f"You have {MAX_PASSKEY_COUNT} passkeys. Remove one first.", code="passkey_limit"
         )
+
+
+async def start_registration(db: AsyncSession, settings: Settings, user: User) -> CeremonyRecord:
+    passkeys = await list_passkeys(db, user.id)
+    _check_passkey_limit(passkeys)
     options = webauthn.generate_registration_options(
         rp_id=_get_relying_party_id(settings),
         rp_name="Tideflats",
@@ -69,7 +74,7 @@ async def start_registration(db: AsyncSession, settings: Settings, user: User) -
 
 
 async def finish_registration(
-    db: AsyncSession, settings: Settings, ceremony: CeremonyRecord, name: str
+    db: AsyncSession, settings: Settings, user_id: uuid.UUID, ceremony: CeremonyRecord, name: str
 ) -> PasskeyRecord:
     with _refuse_invalid_response():
         credential = parse_registration_credential_json(ceremony.credential or {})
@@ -80,10 +85,13 @@ async def finish_registration(
             expected_origin=settings.public_url,
             require_user_verification=True,
         )
+    # Checked again, because several ceremonies can be open at once.
+    await acquire_transaction_lock(db, f"passkeys:{user_id}")
+    _check_passkey_limit(await list_passkeys(db, user_id))
     passkey = await db.scalar(
         insert(PasskeyRecord)
         .values(
-            user_id=ceremony.user_id,
+            user_id=user_id,
             name=name,
             credential_id=verified.credential_id,
             public_key=verified.credential_public_key,
