@@ -2,7 +2,7 @@ import datetime as dt
 
 import pytest
 import time_machine
-from sqlalchemy import MetaData, Text, cast, exists, func, select
+from sqlalchemy import MetaData, Text, cast, exists, func, select, update
 
 from tests.community.support import (
     block_author,
@@ -19,6 +19,7 @@ from tests.timebook.support import build_record, turn_on_backup
 from tideflats.account_deletion.service import purge_closed_accounts
 from tideflats.accounts.models import User
 from tideflats.accounts.service import get_or_create_user
+from tideflats.vessels.models import ShipPhotoRecord
 
 # Unique text in everything that the account writes.
 MARKER = "Zebulon"
@@ -179,3 +180,18 @@ async def test_purge_spares_new_account_with_same_address(worker, db, context):
     await purge_after_one_hour(context)
 
     assert list(await db.scalars(select(User.id))) == [new_user_id]
+
+
+async def test_failed_purge_does_not_block_other_accounts(create_worker, db, context):
+    blocked_worker, other_worker = await create_worker(), await create_worker()
+    await create_photo(blocked_worker, db)
+    await db.execute(update(User).values(deleted_at=dt.datetime.now(dt.UTC)))
+    await db.commit()
+    # A directory in place of the file makes its deletion fail.
+    photo_path = context.media.get_path(await db.scalar(select(ShipPhotoRecord.image_key)))
+    photo_path.unlink()
+    photo_path.mkdir()
+
+    await purge_after_one_hour(context)
+
+    assert await db.get(User, other_worker.user.id) is None

@@ -3,6 +3,7 @@
 import datetime as dt
 import uuid
 
+import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,6 +20,8 @@ from tideflats.vessels.photos.service import PHOTOS_TAG, delete_user_photos
 # Lets requests that were authenticated before the deletion finish first.
 PURGE_DELAY = dt.timedelta(minutes=10)
 
+logger = structlog.get_logger()
+
 
 async def close_account(context: AppContext, db: AsyncSession, user: User) -> None:
     user.deleted_at = get_current_time()
@@ -34,10 +37,14 @@ async def purge_closed_accounts(context: AppContext) -> None:
         statement = select(User.id).where(User.deleted_at <= get_current_time() - PURGE_DELAY)
         user_ids = (await db.scalars(statement)).all()
     for user_id in user_ids:
-        async with context.database.begin() as db:
-            # Again, for a post or an upload that was in flight when the account closed.
-            await _delete_published_content(context, db, user_id)
-            await db.execute(delete(User).where(User.id == user_id))
+        try:
+            async with context.database.begin() as db:
+                # Again, for a post or an upload that was in flight when the account closed.
+                await _delete_published_content(context, db, user_id)
+                await db.execute(delete(User).where(User.id == user_id))
+        except OSError:
+            # The next run retries. One undeletable file must not keep the other accounts.
+            logger.exception("account_purge_failed")
 
 
 async def _delete_published_content(
