@@ -8,7 +8,6 @@
       name="description"
       content="Dispatch boards, spins, ships and a private timebook for Tacoma’s longshore workers."
     />
-    <link rel="icon" href="../assets/icon.png" />
     <title>Tideflats</title>
   </head>
   <body>

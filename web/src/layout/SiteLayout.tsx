@@ -8,6 +8,7 @@ import { selectIsSessionExpired, selectIsSignedIn } from 'web/features/auth/sess
 import { useRealtime } from 'web/features/auth/useRealtime';
 import { useAppSelector } from 'web/hooks/redux';
 
+import iconUrl from '../../../assets/icon.png';
 import { SiteHeader } from './SiteHeader';
 
 export function SiteLayout(): ReactNode {
@@ -18,6 +19,7 @@ export function SiteLayout(): ReactNode {
 
   return (
     <div className="site">
+      <link rel="icon" href={iconUrl} />
       <a className="skip-link" href="#content">
         Skip to content
       </a>

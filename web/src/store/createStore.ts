@@ -28,7 +28,12 @@ export function createStore(httpClient: HttpClient): Store<RootState> & { dispat
     reducer,
     devTools: import.meta.env.DEV,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: { httpClient } } }).concat(api.middleware),
+      getDefaultMiddleware({
+        thunk: { extraArgument: { httpClient } },
+        // These development checks would walk every cached response on each action.
+        serializableCheck: { ignoredPaths: [api.reducerPath] },
+        immutableCheck: { ignoredPaths: [api.reducerPath] },
+      }).concat(api.middleware),
   });
   setupListeners(store.dispatch);
   return store;

@@ -237,7 +237,7 @@
   gap: 16px;
 }
 
-@media (width >= 1100px) {
+@media (width >= 1160px) {
   .narrow-only {
     display: none;
   }
@@ -248,7 +248,7 @@
   }
 }
 
-@media (width < 1100px) {
+@media (width < 1160px) {
   .wide-only {
     display: none;
   }

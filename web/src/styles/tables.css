@@ -251,7 +251,7 @@ thead th {
   gap: 4px 16px;
 }
 
-@media (width >= 1100px) {
+@media (width >= 1160px) {
   .calendar-calls {
     display: grid;
     grid-template-columns: minmax(0, 1fr);
@@ -261,7 +261,7 @@ thead th {
   }
 }
 
-@media (width < 1100px) {
+@media (width < 1160px) {
   .calendar-day {
     align-items: center;
     min-height: 60px;
