@@ -7,6 +7,8 @@ interface ListRowProps {
   title: ReactNode;
   subtitle?: ReactNode;
   trailing?: ReactNode;
+  /** A caption under `trailing`. */
+  detail?: string;
   isSelected?: boolean;
   onClick?: () => void;
 }
@@ -17,6 +19,7 @@ export function ListRow({
   title,
   subtitle,
   trailing,
+  detail,
   isSelected,
   onClick,
 }: ListRowProps): ReactNode {
@@ -26,6 +29,7 @@ export function ListRow({
       <span className="list-row-title">{title}</span>
       {subtitle && <span className="caption list-row-subtitle">{subtitle}</span>}
       {trailing && <span className="list-row-trailing">{trailing}</span>}
+      {detail && <span className="caption list-row-detail">{detail}</span>}
     </>
   );
 

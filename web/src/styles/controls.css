@@ -304,6 +304,20 @@ textarea.control {
   .search-field {
     flex: 1 1 100%;
   }
+
+  .segments label {
+    padding-inline: 10px;
+    font-size: 0.8125rem;
+    line-height: 1.2;
+  }
+
+  :is(.page-header > .row, .toolbar, .hero .row) > * {
+    flex-grow: 1;
+  }
+
+  .page-header > .row {
+    width: 100%;
+  }
 }
 
 strong.field-label {

@@ -209,6 +209,10 @@ a.status-tile:hover {
   margin-left: -8px;
 }
 
+.card-actions > .caption {
+  margin-right: auto;
+}
+
 .card-actions {
   margin-top: 8px;
 }
@@ -223,4 +227,13 @@ a.status-tile:hover {
 
 .filter-panel .search-field {
   flex: none;
+}
+
+@media (width < 640px) {
+  .action-bar {
+    position: static;
+    gap: 8px 20px;
+    padding: 16px;
+    box-shadow: none;
+  }
 }

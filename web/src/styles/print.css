@@ -1,3 +1,7 @@
+@page {
+  margin: 0.6in;
+}
+
 @media print {
   :root {
     color-scheme: light !important;
@@ -8,7 +12,7 @@
     --surface: white;
     --text: black;
     --text-muted: dimgray;
-    --border: lightgray;
+    --outline: 1px solid lightgray;
   }
 
   .site-header,
@@ -38,6 +42,10 @@
 
   .statement-table {
     overflow: visible;
+  }
+
+  .statement-table td {
+    padding-block: 3px;
   }
 
   tr {

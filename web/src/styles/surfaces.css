@@ -86,12 +86,30 @@ button.list-row[aria-current='true'] {
   text-align: end;
 }
 
+.list-row:has(.list-row-detail) {
+  grid-template-areas:
+    'tile title trailing chevron'
+    'tile subtitle detail chevron';
+}
+
+.list-row-detail {
+  grid-area: detail;
+  margin-left: 12px;
+  text-align: end;
+}
+
 /* On a phone the subtitle takes the full width, under the trailing value. */
 @media (width < 480px) {
   .list-row:has(.list-row-subtitle) {
     grid-template-areas:
       'tile title trailing chevron'
-      'tile subtitle subtitle chevron';
+      'tile subtitle subtitle chevron'
+      'tile detail detail chevron';
+  }
+
+  .list-row-detail {
+    margin-left: 0;
+    text-align: start;
   }
 
   .list-row-chevron {

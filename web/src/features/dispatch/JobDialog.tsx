@@ -25,6 +25,7 @@ export function JobDialog({ board, job, onClose }: JobDialogProps): ReactNode {
   const { tables, profile } = useAccount();
   const pay = calculateJobPay(tables, board, job, profile.isHolidayPayEnabled);
   const shift = convertJobToShift(tables, board, job);
+  const [startClock = '', startPeriod] = formatClockTime(job.startTime).split(' ');
   const terminalName = tables.terminalsById.get(job.terminalId)?.name;
 
   return (
@@ -41,7 +42,7 @@ export function JobDialog({ board, job, onClose }: JobDialogProps): ReactNode {
         <SummaryBar
           items={[
             { label: 'Needed', value: String(job.headcount) },
-            { label: 'Start', value: formatClockTime(job.startTime) },
+            { label: `Start, ${startPeriod}`, value: startClock },
             { label: 'Paid', value: formatHoursWithUnit(shift.minutes + shift.otMinutes) },
           ]}
         />

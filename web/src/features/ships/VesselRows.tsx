@@ -26,9 +26,10 @@ interface ShipRowProps {
   terminal: Terminal | undefined;
   subtitle: string;
   trailing?: ReactNode;
+  detail?: string;
 }
 
-function ShipRow({ vesselId, name, terminal, subtitle, trailing }: ShipRowProps): ReactNode {
+function ShipRow({ vesselId, name, terminal, ...rowProps }: ShipRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const title = formatShipName(name);
 
@@ -37,8 +38,7 @@ function ShipRow({ vesselId, name, terminal, subtitle, trailing }: ShipRowProps)
       <ListRow
         tile={<Ship size={20} style={{ color: terminal?.color }} />}
         title={title}
-        subtitle={subtitle}
-        trailing={trailing}
+        {...rowProps}
         onClick={() => setIsOpen(true)}
       />
       {isOpen && <ShipDialog vesselId={vesselId} title={title} onClose={() => setIsOpen(false)} />}
@@ -60,12 +60,8 @@ export function VesselRows({ vessels, date }: { vessels: Vessel[]; date?: PlainD
         name={vessel.name}
         terminal={terminal}
         subtitle={formatVesselDetail(vessel, terminal?.name, nowMs)}
-        trailing={
-          <>
-            <Pill tone={STATUS_TONES[vessel.status]}>{STATUS_LABELS[vessel.status]}</Pill>
-            <span className="caption">{formatVesselTime(vessel, nowMs, date)}</span>
-          </>
-        }
+        trailing={<Pill tone={STATUS_TONES[vessel.status]}>{STATUS_LABELS[vessel.status]}</Pill>}
+        detail={formatVesselTime(vessel, nowMs, date)}
       />
     );
   });

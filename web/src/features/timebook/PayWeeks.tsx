@@ -96,12 +96,8 @@ function ShiftRow({ shift, pay }: PricedShift): ReactNode {
         shift.vesselName && formatShipName(shift.vesselName),
         shift.notes,
       )}
-      trailing={
-        <>
-          {pay ? formatMoney(pay.grossCents) : 'No rate'}
-          <span className="caption">{formatShiftHours(shift.minutes, shift.otMinutes)}</span>
-        </>
-      }
+      trailing={pay ? formatMoney(pay.grossCents) : 'No rate'}
+      detail={formatShiftHours(shift.minutes, shift.otMinutes)}
     />
   );
 }

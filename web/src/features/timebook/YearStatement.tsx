@@ -50,8 +50,8 @@ export function YearStatement({ pricedShifts, year }: YearStatementProps): React
 
   return (
     <article className="card stack statement">
-      <header className="row spread">
-        <div>
+      <header className="row">
+        <div className="grow">
           <h2>Timebook statement, {year}</h2>
           <p className="caption">
             {joinDetails(

@@ -130,7 +130,7 @@ function ModerationCard({ item }: { item: ModerationItem }): ReactNode {
       )}
       <ErrorBanner error={restoring.error ?? hiding.error} />
       <div className="row end card-actions">
-        <span className="caption grow">
+        <span className="caption">
           {joinDetails(...[...new Set(item.reasons)].map((reason) => REPORT_REASONS[reason].label))}
         </span>
         {(reportCount > 0 || isHidden) && (

@@ -39,8 +39,8 @@ export function PrivacyPage(): ReactNode {
             your work number and display name if you give them.
           </li>
           <li>
-            Each signed-in device: its name, when it was last used, and its push token if you allow
-            notifications. A device that is unused for 180 days is signed out.
+            Each signed-in device: the phone’s model, when it was last used, and its push token if
+            you allow notifications. A device that is unused for 180 days is signed out.
           </li>
           <li>The name and public key of each passkey, and when your trial or plan ends.</li>
           <li>
@@ -75,13 +75,17 @@ export function PrivacyPage(): ReactNode {
         <h2>Other companies</h2>
         <ul>
           <li>A mail provider delivers your sign-in codes.</li>
-          <li>Apple or Google delivers notifications, and so sees their text.</li>
+          <li>
+            Apple or Google delivers notifications, and so sees their text. Tideflats never sees
+            your payment details.
+          </li>
           <li>
             The app’s map is drawn by Google Maps, which sees your IP address and the area shown.
           </li>
           <li>
-            If the app crashes, Sentry may get the type of error, where in the code it happened, and
-            the phone’s model and system. It gets no shifts and no passphrase.
+            Sentry, a crash reporting service, may count how often the app starts and crashes. After
+            a crash it gets the error, where in the code it happened, and the phone’s model and
+            system. It gets no shifts and no passphrase.
           </li>
         </ul>
         <p>
