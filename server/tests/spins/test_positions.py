@@ -74,3 +74,20 @@ async def test_leading_zero_is_part_of_the_number(upload_spins, get_spin_days):
     await upload_spins("0412,B,,,,73,,,", "412,B,,,,9,,,")
 
     assert (await get_spin_days("0412"))["2027-01-12"]["spins"][0]["position"] == 73
+
+
+async def test_changing_the_work_number_counts_as_a_lookup(worker):
+    statuses = [
+        (await worker.patch("/profile", json={"workNumber": str(number)})).status_code
+        for number in range(100, 201)
+    ]
+
+    assert statuses[-2:] == [200, 429]
+
+
+async def test_own_spins_stay_readable_past_the_lookup_limit(create_worker):
+    worker = await create_worker(work_number="9000001")
+    for _ in range(101):
+        await worker.post("/lift-list/search", json={"query": "101"})
+
+    assert (await worker.get("/spins/mine")).status_code == 200

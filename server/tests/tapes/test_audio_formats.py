@@ -1,5 +1,6 @@
 """The fixtures are a 440 Hz tone of 1 or 2 seconds, encoded with FFmpeg."""
 
+import mimetypes
 from pathlib import Path
 
 import pytest
@@ -44,3 +45,13 @@ async def test_stream_without_a_total_duration_is_refused(editor, name):
     assert response.json()["fields"] == {
         "audio": "This recording doesn’t say how long it is. Convert it to MP3, M4A or WAV."
     }
+
+
+async def test_m4a_has_its_media_type_on_a_host_without_a_type_table(editor, client, monkeypatch):
+    mimetypes.init()
+    monkeypatch.delitem(mimetypes.types_map, ".m4a", raising=False)
+    tape_id = (await upload_tape(editor, audio=read_fixture("aac.m4a"))).json()["tapeId"]
+
+    response = await client.get((await editor.get(f"/tapes/{tape_id}")).json()["audioUrl"])
+
+    assert response.headers["Content-Type"] == "audio/mp4"
