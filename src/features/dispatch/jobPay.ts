@@ -52,6 +52,7 @@ export function calculateJobPay(
   board: BoardIdentity,
   job: Job,
   receivesHolidayPay: boolean,
+  baseRateCents: number | null = null,
 ): JobPay | null {
   if (job.payLines?.length) {
     const lines = job.payLines.map(({ label, minutes, rateCents, amountCents }) => ({
@@ -64,5 +65,5 @@ export function calculateJobPay(
 
   const { jobCode, ...shift } = convertJobToShift(tables, board, job);
   if (jobCode === undefined) return null;
-  return calculatePayBreakdown(tables, { ...shift, jobCode }, receivesHolidayPay);
+  return calculatePayBreakdown(tables, { ...shift, jobCode, baseRateCents }, receivesHolidayPay);
 }

@@ -28,7 +28,7 @@ test('a new shift has the replaced base rate of the last one', () => {
   expect(createNewShiftInput(newShiftOptions).baseRateCents).toBe(4414);
 });
 
-test('a draft from a job keeps the standard base rate', () => {
+test('a draft priced at the standard base rate keeps it', () => {
   const input = createNewShiftInput({ ...newShiftOptions, draft: { jobCode: 'LASH' } });
 
   expect(input.baseRateCents).toBeNull();

@@ -71,7 +71,7 @@ export function createNewShiftInput(options: NewShiftOptions): ShiftInput {
     vesselName: draft?.vesselName ?? null,
     minutes: draft?.minutes ?? standardHours.minutes,
     otMinutes: draft?.otMinutes ?? standardHours.otMinutes,
-    // A draft keeps the total that its screen showed, so the last replaced rate is not applied.
+    // A draft carries the base rate that its screen priced it at, so the totals are equal.
     baseRateCents: (draft ?? lastShift)?.baseRateCents ?? null,
     notes: draft?.notes ?? null,
   };

@@ -44,6 +44,9 @@ export function JobDetail({ board, job, withdrawalMessage }: JobDetailProps): Re
   const addShift = useAddShift();
   const { pay, shift } = useJobPay(board, job);
   const [startClock = '', startPeriod] = formatClockTime(job.startTime).split(' ');
+  const ownRateNote = shift.baseRateCents
+    ? `At your ${formatMoney(shift.baseRateCents)} base rate`
+    : undefined;
 
   return (
     <Screen
@@ -76,7 +79,7 @@ export function JobDetail({ board, job, withdrawalMessage }: JobDetailProps): Re
           />
         </SummaryCard>
         {pay ? (
-          <Section title="Pay breakdown" detail={job.payLines?.length ? 'As posted' : undefined}>
+          <Section title="Pay breakdown" detail={job.payLines?.length ? 'As posted' : ownRateNote}>
             <PayBreakdownCard pay={pay} />
           </Section>
         ) : (
