@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { createRandomDeviceKey } from 'src/testing/backup/testAccount';
+import { createBoard, createJob } from 'src/testing/boardFixtures';
 import { setClock } from 'src/testing/clock';
-import { restartApp } from 'src/testing/renderApp';
+import { restartApp, TEST_PROFILE } from 'src/testing/renderApp';
 import {
   ENTITLEMENTS,
   fillField,
@@ -100,7 +102,7 @@ describe('the shift form', () => {
       fireEvent.press(saveButton);
     });
 
-    expect(await screen.findByLabelText('Shifts: 1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Shift: 1')).toBeOnTheScreen();
   });
 
   test('each invalid field shows its error', async () => {
@@ -146,6 +148,50 @@ describe('the shift form', () => {
   });
 });
 
+describe('a job added from Job detail', () => {
+  async function renderJob({ date = '2026-11-18', session = 'Day', job = {}, shifts = [] }) {
+    const board = createBoard({ date, session, jobs: [createJob(job)] });
+    const responses = { 'GET /boards/board-1': board };
+    return renderTimebook({ path: 'boards/board-1/jobs/job-1', shifts, responses });
+  }
+
+  async function addJob(phone) {
+    await pressControl('Add to timebook');
+    await pressControl('Save shift');
+    await restartApp(phone, 'timebook');
+  }
+
+  const ownRateShifts = [createShift({ baseRateCents: 4414 })];
+
+  test.each([
+    ['a hoot', '$470.80', { session: 'Night', job: { startTime: '03:00' } }],
+    ['a job with skill and overtime', '$711.15', { job: { jobCode: 'STRAD' } }],
+    ['the first shift of a holiday', '$1,177.04', { date: '2026-11-11', session: 'Night' }],
+    [
+      'the second shift of a holiday',
+      '$706.24',
+      { date: '2026-11-11', session: 'Night', shifts: [createShift({ date: '2026-11-11' })] },
+    ],
+    ['a job at a replaced base rate', '$353.12', { shifts: ownRateShifts }],
+  ])('%s is %s on the job and in the timebook', async (_name, expectedGross, options) => {
+    const phone = await renderJob(options);
+    await screen.findAllByText(expectedGross);
+
+    await addJob(phone);
+
+    const shiftRow = await findShiftRow(/(Lasher|Strad driver) · /);
+    expect(within(shiftRow).getByText(expectedGross)).toBeOnTheScreen();
+  });
+
+  test('the next new shift still has the replaced base rate', async () => {
+    await addJob(await renderJob({ shifts: ownRateShifts }));
+
+    await pressControl('Add a shift');
+
+    expect(await screen.findByLabelText('Your base rate')).toHaveDisplayValue('44.14');
+  });
+});
+
 describe('the list', () => {
   test('holiday pay moves to the next shift when the first is deleted', async () => {
     const shifts = ['Day', 'Night'].map((shiftType) =>
@@ -181,6 +227,21 @@ describe('the plan', () => {
     await pressControl('Close');
     await pressControl('CSV');
     expect(await screen.findByText('Export 14 shifts')).toBeOnTheScreen();
+  });
+
+  test('the shifts of a locked backup count toward the free limit', async () => {
+    const key = createRandomDeviceKey().backupKey;
+    const cloudCopy = { key, epoch: 'epoch', sequence: 13, shiftCount: 13 };
+    const overview = { userId: TEST_PROFILE.id, serverTime: Date.now(), cloudCopy };
+    await renderTimebook({
+      shifts: [createShift()],
+      responses: { 'GET /timebook/backup': overview },
+    });
+    await screen.findByText('Backup locked');
+
+    await pressControl('Add a shift');
+
+    expect(await screen.findByText('Start 7-day free trial')).toBeOnTheScreen();
   });
 
   test('the form itself blocks the 15th shift', async () => {

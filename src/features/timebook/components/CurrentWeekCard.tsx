@@ -27,7 +27,7 @@ export function CurrentWeekCard(): ReactNode {
     >
       <SummaryBar
         items={[
-          { label: 'Shifts', value: String(totals.shiftCount) },
+          { label: totals.shiftCount === 1 ? 'Shift' : 'Shifts', value: String(totals.shiftCount) },
           { label: 'Hours', value: formatHours(totals.minutes) },
           { label: 'Overtime', value: formatHours(totals.otMinutes) },
         ]}
