@@ -25,7 +25,7 @@ const COLUMN_NAMES: Record<Field, [string, ...string[]]> = {
   terminalId: ['terminal'],
   vesselName: ['ship', 'vessel', 'ship name', 'vessel name'],
   hours: ['hours', 'hrs'],
-  otHours: ['ot_hours', 'ot', 'ot hrs', 'overtime', 'overtime hours'],
+  otHours: ['ot_hours', 'ot', 'ot hrs', 'overtime', 'overtime hours', 'overtime hrs'],
   baseRate: ['base_rate'],
   notes: ['notes', 'note', 'comments'],
 };
@@ -127,7 +127,9 @@ function createRowReader(header: readonly string[]) {
     /** Returns null for a row that is empty, repeats the header or holds a spreadsheet's totals. */
     readRow(record: readonly string[], line: number): CsvRow | null {
       const readCell = (index: number) => unescapeFormula(record[index]?.trim() ?? '');
-      if (record.join('').trim() === '' || readCell(indexes.date) === headerDateName) return null;
+      // An ignored column can be filled down past the last shift.
+      const isEmpty = usedIndexes.every((index) => !record[index]?.trim());
+      if (isEmpty || readCell(indexes.date) === headerDateName) return null;
       const cells = {
         date: readCell(indexes.date),
         shiftType: readCell(indexes.shiftType),

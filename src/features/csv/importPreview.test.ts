@@ -27,6 +27,7 @@ describe('layout', () => {
     ['a title and empty rows', ['My "hours', '', HEADER, ',,,,', '2026-03-02,Day,X,,,8.5', '']],
     ['a space before a quoted cell', ['shift, date, job, hours', 'day, "Mar 2, 2026", x, 8.5']],
     ['200,000 empty rows at its end', [HEADER, '2026-03-02,Day,X,,,8.5', ',,,\n'.repeat(200_000)]],
+    ['an unknown column filled down', ['date,shift,job,hours,pay', '3/2/26,Day,X,8.5,1', ',,,,0']],
     ['a row of totals', [HEADER, '2026-03-02,Day,X,,,8.5', 'Total,,,,,8.5']],
     ['a repeated header', [HEADER, '2026-03-02,Day,X,,,8.5', HEADER]],
   ])('a file with %s gives its one shift', (_name, lines) => {
@@ -57,6 +58,12 @@ describe('layout', () => {
     ]);
 
     expect(rows[1]).toMatchObject({ status: 'invalid', line: 5 });
+  });
+
+  test.each(['OT', 'O.T. hours', 'Overtime (hrs)'])('a column named "%s" is overtime', (name) => {
+    const { rows } = previewLines([`date,shift,job,hours,${name}`, '2026-03-02,Day,X,8,2']);
+
+    expect(rows[0].input.otMinutes).toBe(120);
   });
 
   test('an unquoted decimal comma does not become overtime', () => {
