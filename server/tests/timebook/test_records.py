@@ -149,6 +149,25 @@ async def test_deletion_makes_room_in_a_full_cloud_copy(phone, monkeypatch):
     assert response.status_code == 200
 
 
+async def test_tombstones_count_toward_the_total_record_limit(phone, monkeypatch):
+    monkeypatch.setattr(records, "MAX_TOTAL_RECORD_COUNT", 1)
+    await phone.push_records(build_record() | {"deleted": True})
+
+    response = await phone.push_records(build_record() | {"deleted": True})
+
+    assert response.json()["code"] == "record_limit"
+
+
+async def test_edit_is_accepted_at_the_total_record_limit(phone, monkeypatch):
+    monkeypatch.setattr(records, "MAX_TOTAL_RECORD_COUNT", 1)
+    record = build_record()
+    await phone.push_records(record)
+
+    response = await phone.push_records(record | {"updatedAt": 2000})
+
+    assert response.json()["sequence"] == 2
+
+
 async def test_query_count_does_not_grow_with_the_batch(phone, context):
     async def count_push_queries(record_count):
         batch = build_records(record_count)

@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tideflats.core.errors import InvalidInputError
@@ -19,11 +19,18 @@ from tideflats.timebook.schemas import (
 
 PAGE_SIZE = 200
 MAX_LIVE_RECORD_COUNT = 50_000
+# Tombstones are permanent, so they need a limit too.
+MAX_TOTAL_RECORD_COUNT = 500_000
 
 
 def beats_stored_record(pushed: EncryptedRecord, stored: TimebookRecord) -> bool:
     """A deletion beats any edit, then the latest `updated_at` wins. A tie keeps `stored`."""
     return (pushed.deleted, pushed.updated_at) > (stored.deleted, stored.updated_at)
+
+
+async def count_all_records(db: AsyncSession, user_id: uuid.UUID) -> int:
+    query = select(func.count()).where(TimebookRecord.user_id == user_id)
+    return (await db.execute(query)).scalar_one()
 
 
 async def read_page(db: AsyncSession, user_id: uuid.UUID, query: RecordPageQuery) -> RecordPage:
@@ -80,6 +87,18 @@ async def write_batch(
         raise InvalidInputError(
             f"A backup holds up to {MAX_LIVE_RECORD_COUNT:,} entries. "
             "Export and delete old shifts to make room.",
+            code="record_limit",
+        )
+    has_new_record = len(stored_by_id) < len(batch.records)
+    # Each record has its own sequence number, so a lower `sequence` makes the count unnecessary.
+    if (
+        has_new_record
+        and backup.sequence > MAX_TOTAL_RECORD_COUNT
+        and await count_all_records(db, user_id) > MAX_TOTAL_RECORD_COUNT
+    ):
+        raise InvalidInputError(
+            f"A backup holds up to {MAX_TOTAL_RECORD_COUNT:,} entries, deleted ones included. "
+            "Export your timebook to keep a copy of new shifts.",
             code="record_limit",
         )
     if backup.sequence > previous_sequence:
