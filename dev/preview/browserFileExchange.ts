@@ -17,4 +17,6 @@ export const browserFileExchange: FileExchange = {
     link.download = fileName;
     link.click();
   },
+
+  deleteSharedFiles() {},
 };

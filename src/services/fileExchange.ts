@@ -9,4 +9,6 @@ export interface FileExchange {
   /** Resolves to null if the worker cancels. */
   pickFile(): Promise<PickedFile | null>;
   shareCsv(fileName: string, text: string): Promise<void>;
+  /** Deletes the app's own copies of the files that were shared. */
+  deleteSharedFiles(): void;
 }

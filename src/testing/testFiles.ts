@@ -16,6 +16,9 @@ export function createTestFiles(text: string | null = null): TestFiles {
     async shareCsv(_fileName, sharedText) {
       files.text = sharedText;
     },
+    deleteSharedFiles() {
+      files.text = null;
+    },
   };
   return files;
 }

@@ -177,6 +177,16 @@ describe('removing a timebook that has no backup', () => {
     expect(screen.getByRole('button', { name: 'Remove and sign out' })).toBeDisabled();
   });
 
+  test('deletes the CSV export that the phone has cached', async () => {
+    const { phone } = await renderWithBackup('off', 'backup/remove', [createShift()]);
+    await phone.services.files.shareCsv('timebook.csv', 'date,shift');
+
+    typeText('Type REMOVE to confirm', 'REMOVE');
+    pressButton('Remove and sign out');
+
+    await waitFor(() => expect(phone.services.files.text).toBeNull());
+  });
+
   test('deletes the database and signs out', async () => {
     const { phone, databases } = await renderWithBackup('off', 'backup/remove', [createShift()]);
 

@@ -125,11 +125,12 @@ export function runKeyOperation(
   });
 }
 
-/** Deletes the signed-in account's keys and database from this device. */
+/** Deletes the signed-in account's keys, database and CSV exports from this device. */
 export function eraseLocalTimebook(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { databases }) =>
+  return (dispatch, _getState, { databases, files }) =>
     dispatch(
       enqueueBackupTask(async ({ keyStore, userId }) => {
+        files.deleteSharedFiles();
         await keyStore.deleteKey();
         await deleteTimebookDatabase(databases, userId);
       }),

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExchange } from '../fileExchange';
+
+const getExportDirectory = (): Directory => new Directory(Paths.cache, 'exports');
 
 export const fileExchange: FileExchange = {
   async pickFile() {
@@ -12,18 +14,25 @@ export const fileExchange: FileExchange = {
     if (!asset) return null;
 
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+    // `file` is the picker's copy, which would otherwise stay in the cache unencrypted.
+    const readBytes = () => file.bytes().finally(() => file.delete());
+    return { name: asset.name, byteCount: file.size, readBytes };
   },
 
   async shareCsv(fileName, text) {
     // The file stays in the cache, because the receiving app may read it after the sheet closes.
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(getExportDirectory(), fileName);
+    file.create({ overwrite: true, intermediates: true });
     file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, {
       mimeType: 'text/csv',
       UTI: 'public.comma-separated-values-text',
       dialogTitle: 'Export your timebook',
     });
+  },
+
+  deleteSharedFiles() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
   },
 };

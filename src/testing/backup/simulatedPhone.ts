@@ -22,6 +22,7 @@ import { type AppStore, createStore } from 'src/store/createStore';
 import { inertPush } from '../inertPush';
 import { createInMemoryDatabases } from '../inMemoryDatabases';
 import { createInMemoryStorage } from '../inMemoryStorage';
+import { createTestFiles } from '../testFiles';
 
 /** Stands between the phone and the server. `send` performs the request. */
 export type Interceptor = (request: HttpRequest, send: () => Promise<unknown>) => Promise<unknown>;
@@ -112,6 +113,7 @@ export class SimulatedPhone {
       databases: createDatabaseProvider(this.createKillableDriver()),
       secureStorage: this.secureStorage,
       push: inertPush,
+      files: createTestFiles(),
       keyValueStorage: createInMemoryStorage(),
       crashReporter: { captureException: (error) => this.reportedErrors.push(error) },
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
