@@ -29,6 +29,7 @@ export function Dialog({ title, size = 'medium', onClose, children }: DialogProp
       ref={dialogRef}
       className="dialog"
       data-size={size}
+      // eslint-disable-next-line react/no-unknown-property -- The rule predates this attribute.
       closedby={onClose ? 'any' : 'none'}
       aria-labelledby={titleId}
       onCancel={(event) => {
