@@ -26,10 +26,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_BACKGROUND,
     },
-    // Libraries and the template ask for these; the app uses the system's pickers instead.
+    // Libraries and the template ask for these, but the app uses the system's pickers and schedules
+    // no notification. WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and older.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
