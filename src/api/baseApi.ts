@@ -19,6 +19,8 @@ const baseQuery: ApiBaseQuery = async (request, { extra, signal }) => {
 /** The endpoints are injected by `generated.ts`. */
 export const baseApi = createApi({
   baseQuery,
+  // By default an invalidation waits for every pending request, so one timeout would delay a board.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: 15,
   refetchOnFocus: true,
   refetchOnReconnect: true,

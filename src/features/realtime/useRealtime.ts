@@ -6,11 +6,18 @@ import { useAppDispatch, useAppSelector } from 'src/hooks/redux';
 import { useIsForeground } from 'src/hooks/useIsForeground';
 import { useIsOnline } from 'src/hooks/useIsOnline';
 import { useServices } from 'src/hooks/useServices';
+import { isApiError } from 'src/services/apiError';
 import type { AppThunk } from 'src/store/types';
 
 import { connectionChanged, resourceChanged, selectIsRealtimeConnected } from './realtimeSlice';
 
 const POLL_INTERVAL_MS = 60_000;
+const RETRY_INTERVAL_MS = 15_000;
+
+// Whatever opens the socket (start, foreground, network, sign-in) also refetches every query.
+// If it connects this soon afterwards, only the data that cannot wait is fetched a second time.
+const FAST_CONNECT_LIMIT_MS = 3_000;
+const URGENT_TAGS = ['Boards', 'Notices', 'Tapes'];
 
 function refreshResources(tags: readonly string[]): AppThunk {
   return (dispatch) => {
@@ -18,6 +25,21 @@ function refreshResources(tags: readonly string[]): AppThunk {
     const knownTags = addTagTypes.filter((tag) => tags.includes(tag));
     dispatch(api.util.invalidateTags(knownTags));
     for (const tag of knownTags) dispatch(resourceChanged({ tag }));
+  };
+}
+
+/** Refetches the tags of the queries that got no answer or a 5xx. */
+function retryFailedQueries(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const failedTags = addTagTypes.filter((tag) =>
+      api.util.selectInvalidatedBy(state, [tag]).some(({ queryCacheKey }) => {
+        const { status, error } = state.api.queries[queryCacheKey] ?? {};
+        const isTransient = isApiError(error) && (error.status === null || error.status >= 500);
+        return status === 'rejected' && isTransient;
+      }),
+    );
+    dispatch(refreshResources(failedTags));
   };
 }
 
@@ -39,18 +61,24 @@ export function useRealtime(): void {
       return;
     }
 
+    const openedAtMs = Date.now();
     return connectRealtime(httpClient.baseUrl, token, {
       onResourceChange: (tag) => dispatch(refreshResources([tag])),
       onConnectionChange(isNowConnected) {
         dispatch(connectionChanged(isNowConnected));
-        if (isNowConnected) dispatch(refreshResources(addTagTypes));
+        if (!isNowConnected) return;
+        const isFastConnect = Date.now() - openedAtMs < FAST_CONNECT_LIMIT_MS;
+        dispatch(refreshResources(isFastConnect ? URGENT_TAGS : addTagTypes));
       },
     });
   }, [isActive, isOnline, connectRealtime, httpClient, dispatch]);
 
   useEffect(() => {
-    if (!isActive || isConnected) return;
-    const timer = setInterval(() => dispatch(refreshResources(addTagTypes)), POLL_INTERVAL_MS);
+    if (!isActive) return;
+    // The server sends each event once, so nothing else would repeat a refetch that failed.
+    const timer = isConnected
+      ? setInterval(() => dispatch(retryFailedQueries()), RETRY_INTERVAL_MS)
+      : setInterval(() => dispatch(refreshResources(addTagTypes)), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isActive, isConnected, dispatch]);
 }
