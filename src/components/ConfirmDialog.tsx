@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, ScrollView } from 'react-native';
 
 import { createStylesHook } from 'src/theme/theme';
 
@@ -33,10 +33,11 @@ interface OpenDialog extends Confirmation {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    (confirmation) => new Promise((resolve) => setDialog({ ...confirmation, resolve })),
-    [],
-  );
+  const requestConfirmation = useCallback<RequestConfirmation>((confirmation) => {
+    // The keyboard could cover the buttons, and the first tap would only dismiss it.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setDialog({ ...confirmation, resolve }));
+  }, []);
 
   function closeDialog(isConfirmed: boolean): void {
     setDialog(null);

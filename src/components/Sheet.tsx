@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
@@ -22,6 +23,8 @@ interface SheetProps {
 export function Sheet({ title, isVisible, onClose, header, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal would stay over a screen that a 401 or a tapped notification opens.
+  const isFocused = useIsFocused();
 
   return (
     <Modal
@@ -29,7 +32,7 @@ export function Sheet({ title, isVisible, onClose, header, children }: SheetProp
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      visible={isVisible}
+      visible={isVisible && isFocused}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -60,14 +60,32 @@ const toastConfig: ToastConfig = {
 
 /** Clears the tab bar, a form's footer and the floating button. */
 const TOAST_BOTTOM_OFFSET = 152;
+/** Clears a form's footer, which stands on the open keyboard. */
+const FOOTER_CLEARANCE = 84;
+
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return height;
+}
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, but an edge-to-edge Android window keeps its size too.
+  const keyboardOffset = useKeyboardHeight() + FOOTER_CLEARANCE;
   return (
     <Toast
       config={toastConfig}
       position="bottom"
-      bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + Math.max(TOAST_BOTTOM_OFFSET, keyboardOffset)}
     />
   );
 }

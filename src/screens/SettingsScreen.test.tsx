@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { renderApp, restartApp } from 'src/testing/renderApp';
 import { ErrorResponse } from 'src/testing/testServices';
@@ -50,4 +52,38 @@ test('the chosen theme survives a restart', async () => {
   await restartApp(phone, 'settings');
 
   expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+async function saveDisplayName(name) {
+  fireEvent.press(await screen.findByText('Name on your posts'));
+  fireEvent.changeText(screen.getByLabelText('Your name'), name);
+  await act(async () => fireEvent.press(screen.getByText('Save')));
+}
+
+test('a saved display name is shown in its row', async () => {
+  await renderApp({ path: 'settings' });
+
+  await saveDisplayName('Wren');
+
+  expect(await screen.findByRole('button', { name: /Wren/ })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Your name')).toBeNull();
+});
+
+test("a refused display name stays in its field, with the server's message", async () => {
+  const responses = { 'PATCH /profile': new ErrorResponse(422, 'Leave out your work number.') };
+  await renderApp({ path: 'settings', responses });
+
+  await saveDisplayName('Wren 4521');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Leave out your work number.');
+  expect(screen.getByDisplayValue('Wren 4521')).toBeOnTheScreen();
+});
+
+test('toasts stand above the open keyboard', async () => {
+  await renderApp({ path: 'settings' });
+  const endCoordinates = { screenX: 0, screenY: 500, width: 400, height: 300 };
+
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBe(384);
 });
