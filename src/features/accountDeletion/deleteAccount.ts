@@ -6,8 +6,10 @@ import type { AppThunk } from 'src/store/types';
 
 /** The phone's copy is erased only after the server has confirmed, so a failure loses nothing. */
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { crashReporter }) => {
+  return async (dispatch, _getState, { crashReporter, httpClient }) => {
     await dispatch(api.endpoints.deleteAccount.initiate()).unwrap();
+    // The token is revoked, and a 401 to it would open sign-in while the timebook is being erased.
+    httpClient.setToken(null);
     try {
       await dispatch(eraseLocalTimebook());
     } catch (error) {

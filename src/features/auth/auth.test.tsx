@@ -114,3 +114,31 @@ test('sign-out while offline removes the token and the cached responses', async 
     expect((await keyValueStorage.getAllKeys()).join()).not.toContain(TEST_PROFILE.id),
   );
 });
+
+test('a 401 during sign-out does not store the session again', async () => {
+  const phone = await renderApp({ path: 'settings' });
+  const { secureStorage, httpClient } = phone.services;
+  const removeItem = secureStorage.removeItem;
+  phone.responses['GET /profile'] = new ErrorResponse(401);
+  secureStorage.removeItem = async (key) => {
+    await removeItem(key);
+    await httpClient.sendRequest({ url: '/profile' }).catch(() => undefined);
+  };
+
+  await signOut();
+
+  expect(await secureStorage.getItem('session')).toBeNull();
+});
+
+test('an open sheet gives way to sign-in and comes back with its text', async () => {
+  const phone = await renderApp({ path: 'settings', responses: createSignInResponses() });
+  fireEvent.press(await screen.findByText('Work number'));
+  fireEvent.changeText(screen.getByPlaceholderText('3 to 7 digits'), '4521');
+
+  await expireSession(phone);
+  expect(screen.queryByText('Save number', { includeHiddenElements: true })).toBeNull();
+  phone.responses['GET /boards/latest'] = null;
+  await enterPasscode();
+
+  expect(await screen.findByDisplayValue('4521')).toBeOnTheScreen();
+});

@@ -81,10 +81,14 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     const { secureStorage, httpClient, keyValueStorage, push, crashReporter } = services;
     const { userId } = getState().auth;
-    await secureStorage.removeItem(SESSION_STORAGE_KEY);
-
+    // The token goes first: a 401 during the removal would otherwise store the session again.
     const token = httpClient.getToken();
     httpClient.setToken(null);
+    await secureStorage.removeItem(SESSION_STORAGE_KEY).catch((error: unknown) => {
+      httpClient.setToken(token);
+      throw error;
+    });
+
     if (token) await dispatch(queueSessionRevocation(token)).catch(crashReporter.captureException);
     // Rejects on Android without signal; the revocation then ends the pushes.
     push.unregister().catch(() => undefined);
