@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, restartApp } from 'src/testing/renderApp';
 import { fillField, pressControl } from 'src/testing/renderTimebook';
+import { createPhoto, createVesselProfile } from 'src/testing/shipFixtures';
 import { ErrorResponse } from 'src/testing/testServices';
 
 const POST = {
@@ -119,4 +120,49 @@ test('a sent reply is shown even if the refetch fails', async () => {
   await pressControl('Send reply');
 
   expect(await screen.findByText('Thanks.')).toBeOnTheScreen();
+});
+
+test("an editor's Remove takes a post out of the Report queue", async () => {
+  let items = [
+    {
+      ...POST,
+      contentType: 'post',
+      contentId: 'post-1',
+      photoUrl: null,
+      isHidden: true,
+      reportCount: 3,
+      reasons: ['spam'],
+    },
+  ];
+  const responses = {
+    'GET /moderation/items': () => ({ items, nextCursor: null }),
+    'DELETE /moderation/items/post/post-1': () => (items = []),
+  };
+  await renderApp({ path: 'report-queue', user: { isEditor: true }, responses });
+  await pressControl('Remove');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+
+  expect(await screen.findByText('All clear')).toBeOnTheScreen();
+});
+
+test("a report from a ship's gallery names the open photo", async () => {
+  const responses = {
+    'GET /vessels/star': createVesselProfile(),
+    'GET /vessels/star/photos': [createPhoto(), createPhoto({ id: 'photo-2' })],
+    'POST /reports': null,
+  };
+  const phone = await renderApp({ path: 'ships/star', responses });
+  await pressControl('Photo 2 of 2');
+  await pressControl('Report photo');
+  await pressControl(/Spam/, 'radio');
+
+  await pressControl('Send report');
+
+  await screen.findByText('Reported. An editor will take a look.');
+  expect(phone.requests.find(({ route }) => route === 'POST /reports').body).toEqual({
+    contentType: 'photo',
+    contentId: 'photo-2',
+    reason: 'spam',
+  });
 });

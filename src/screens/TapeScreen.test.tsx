@@ -148,3 +148,22 @@ test('a removed tape says so', async () => {
 
   expect(await screen.findByText('This tape was removed')).toBeOnTheScreen();
 });
+
+test('releasing the scrubber seeks to its position', async () => {
+  const { player } = await renderPlayingTape();
+  fireEvent(screen.getByLabelText('Position'), 'slidingStart', 0);
+
+  fireEvent(screen.getByLabelText('Position'), 'slidingComplete', 25_000);
+
+  expect(player.track.startMs).toBe(25_000);
+});
+
+test('playback does not move the time shown during a drag of the scrubber', async () => {
+  const { player } = await renderPlayingTape();
+  fireEvent(screen.getByLabelText('Position'), 'slidingStart', 0);
+  fireEvent(screen.getByLabelText('Position'), 'valueChange', 25_000);
+
+  act(() => player.reportStatus('playing', 2000));
+
+  expect(screen.getByText('0:25')).toBeOnTheScreen();
+});
