@@ -1,12 +1,11 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import type { QueryState } from 'src/api/queryState';
 
 import { QueryBoundary, StaleBanner } from './QueryBoundary';
-import { ListContent, ScrollContent } from './ScrollContent';
+import { ListContent, type ListContentProps, ScrollContent } from './ScrollContent';
 
-interface QueryListProps<Item> extends FlashListProps<Item> {
+interface QueryListProps<Item> extends ListContentProps<Item> {
   query: QueryState<unknown>;
   /** Names the data in the "as of" banner. */
   subject: string;

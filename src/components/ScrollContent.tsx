@@ -49,7 +49,7 @@ export function ScrollContent({ onRefresh, children }: ScrollContentProps): Reac
   );
 }
 
-interface ListContentProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+export interface ListContentProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   ref?: Ref<FlashListRef<Item>>;
   onRefresh?: RefreshHandler;
   bottomPadding?: number;

@@ -2,7 +2,7 @@ import { type AxiosAdapter, type AxiosError, create, isAxiosError } from 'axios'
 
 import { HttpError } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
 
 export interface HttpRequest {

@@ -17,7 +17,7 @@ export function toDayNumber(date: PlainDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
-export function fromDayNumber(dayNumber: number): PlainDate {
+function fromDayNumber(dayNumber: number): PlainDate {
   return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
 }
 

@@ -3,7 +3,7 @@ import moment from 'moment-timezone/moment-timezone';
 import { formatMonthDay, type PlainDate } from './plainDate';
 import portTimeZone from './portTimeZone.json';
 
-export const PORT_TIME_ZONE = 'America/Los_Angeles';
+const PORT_TIME_ZONE = 'America/Los_Angeles';
 
 // The full zone database would add 750 KB to the bundle, so only the port's zone is loaded.
 moment.tz.add(portTimeZone.packedZone);

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import type { Audience } from 'src/api/generated';
 import { formatInteger } from 'src/utils/text';
 
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 export const MAX_BODY_LENGTH = 2000;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 

@@ -1,6 +1,6 @@
 import { formatTimeAgo } from 'src/utils/portTime';
 
-export const STALE_AFTER_MS = 10 * 60_000;
+const STALE_AFTER_MS = 10 * 60_000;
 
 /** False for a feed that has never had a message: there are no positions to be stale. */
 export function isFeedStale(lastFeedMessageAt: string | null, nowMs: number): boolean {

@@ -8,7 +8,7 @@ import { useCachedQuery } from 'src/features/responseCache/useCachedQuery';
 import { useAppSelector } from 'src/hooks/redux';
 import { useIsForeground } from 'src/hooks/useIsForeground';
 
-export const REFRESH_INTERVAL_MS = 60_000;
+const REFRESH_INTERVAL_MS = 60_000;
 /** How often texts such as "2 min ago" and the stale tag are brought up to date. */
 export const CLOCK_INTERVAL_MS = 15_000;
 

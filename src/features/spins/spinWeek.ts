@@ -5,7 +5,7 @@ import { getPortDate } from 'src/utils/portTime';
 export const SPIN_LISTS: readonly SpinList[] = ['A', 'B', 'C'];
 export const SPIN_WEEK_DAY_COUNT = 7;
 
-export const SPIN_STATUS_LABELS: Record<Exclude<SpinStatus, 'ranked'>, string> = {
+const SPIN_STATUS_LABELS: Record<Exclude<SpinStatus, 'ranked'>, string> = {
   blank: 'No spin',
   notOnSheet: 'Not on the sheet',
   notPosted: 'Not posted yet',

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { QueryState } from 'src/api/queryState';
 import { Button } from 'src/components/Button';
 import { CardSegment } from 'src/components/Card';
-import { QueryBoundary, StaleBanner } from 'src/components/QueryBoundary';
-import { ListContent, ScrollContent } from 'src/components/ScrollContent';
+import { QueryList } from 'src/components/QueryList';
 import { spacing } from 'src/theme/tokens';
 
 export interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
@@ -34,25 +33,17 @@ export function PagedCardList<Item>({
   bottomPadding,
 }: PagedCardListProps<Item>): ReactNode {
   const items = query.currentData?.pages.flatMap((page) => page.items) ?? [];
-  const staleBanner = <StaleBanner query={query} subject={subject} />;
-
-  if (items.length === 0) {
-    return (
-      <ScrollContent onRefresh={query.refetch}>
-        {staleBanner}
-        <QueryBoundary query={query}>{() => emptyState}</QueryBoundary>
-      </ScrollContent>
-    );
-  }
 
   return (
-    <ListContent
+    <QueryList
+      query={query}
+      subject={subject}
+      emptyState={emptyState}
       data={items}
       keyExtractor={getKey}
-      onRefresh={query.refetch}
       bottomPadding={bottomPadding}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      ListHeaderComponent={query.error ? <View style={styles.banner}>{staleBanner}</View> : null}
+      ListHeaderComponentStyle={query.error ? styles.banner : undefined}
       ListFooterComponent={
         query.hasNextPage ? (
           <Button

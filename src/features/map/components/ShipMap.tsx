@@ -16,7 +16,7 @@ import { fitCamera, type Size, toScreenPoint } from '../projection';
 import { Caption, FeatureIcon, ShipIcon } from './MarkerIcons';
 
 /** Google Maps reports no error for a refused key or missing tiles: it just never loads. */
-export const MAP_LOAD_TIMEOUT_MS = 20_000;
+const MAP_LOAD_TIMEOUT_MS = 20_000;
 /** In a wider view, berths and anchorages would be a heap under the ships. */
 const MAX_LONGITUDE_DELTAS = { berth: 1, anchorage: 5, hall: Infinity, ship: Infinity };
 
