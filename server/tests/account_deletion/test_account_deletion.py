@@ -195,3 +195,15 @@ async def test_failed_purge_does_not_block_other_accounts(create_worker, db, con
     await purge_after_one_hour(context)
 
     assert await db.get(User, other_worker.user.id) is None
+
+
+async def test_audit_log_does_not_mention_purged_former_editor(
+    editor, create_editor, db, tables, context
+):
+    former_editor = await create_editor()
+    (await editor.delete(f"/editors/{former_editor.user.id}")).raise_for_status()
+
+    await former_editor.delete("/account")
+    await purge_after_one_hour(context)
+
+    assert await list_tables_with_rows_of(db, tables, former_editor.user) == []

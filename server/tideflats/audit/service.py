@@ -48,12 +48,15 @@ async def record_request(db: AsyncSession, request: Request, editor_id: uuid.UUI
         for name, value in islice(fields.items(), MAX_DETAIL_COUNT)
         if normalize_name(name) not in PERSONAL_FIELD_NAMES
     }
+    account_id = getattr(request.state, "audit_account_id", None)
+    # The account is named by its foreign key alone, which is cleared when it is deleted.
+    path = route.path if account_id else request.url.path
     db.add(
         AuditRecord(
             editor_id=editor_id,
-            account_id=getattr(request.state, "audit_account_id", None),
+            account_id=account_id,
             operation=route.name,
-            path=request.url.path,
+            path=path,
             details=details,
         )
     )
