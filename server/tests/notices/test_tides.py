@@ -111,6 +111,8 @@ async def test_threshold_is_a_setting(upload, monkeypatch):
         ('{"error": {"message": "No Predictions data was found."}}', "No Predictions data was"),
         ('{"predictions": [{"t": "2077-01-12 06:10", "v": "1"}]}', "interval=hilo"),
         ('{"predictions": []}', "no “predictions”"),
+        (f"```json\n{JSON}\n```", "isn’t NOAA’s predictions JSON. Invalid JSON"),
+        (f"// Tacoma\n{JSON}", "at line 1 column 1"),
         (JSON[:60], "isn’t NOAA’s predictions JSON"),
         ("t,v,type\n2077-01-12 06:10,3.9,H\n2077-01-12 23:42,-0.87,L", "look like meters"),
         ("t,v,type\n2077-01-12 23:42,-87,L", "Check the unit"),

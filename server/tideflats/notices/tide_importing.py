@@ -82,9 +82,8 @@ async def read_lows(
 def _parse_tide_table(data: bytes) -> Table:
     is_workbook = data.startswith((ZIP_SIGNATURE, LEGACY_WORKBOOK_SIGNATURE))
     text = "" if is_workbook else decode_text(data).lstrip()
-    return (
-        _parse_noaa_json(text) if text.startswith(("{", "[")) else parse_table(data, TIDE_COLUMNS)
-    )
+    is_json = text.startswith(("{", "[")) or '"predictions":' in text.replace(" ", "")
+    return _parse_noaa_json(text) if is_json else parse_table(data, TIDE_COLUMNS)
 
 
 def _parse_noaa_json(text: str) -> Table:
