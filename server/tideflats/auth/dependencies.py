@@ -1,6 +1,6 @@
-"""A route declares its access by taking CurrentUser or CurrentEditor, or with a router dependency.
+"""A route declares its access by taking CurrentUser, or with SIGNED_IN_ONLY or EDITOR_ONLY.
 
-Each appears in OpenAPI as a security scheme. A route with neither is public, and the access test
+Each appears in OpenAPI as a security scheme. A route with none is public, and the access test
 fails unless its reviewed list allows that.
 """
 
@@ -77,16 +77,15 @@ async def authorize_editor(
     context: Context,
     db: DatabaseSession,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_editor_scheme)],
-) -> AsyncIterator[User]:
+) -> AsyncIterator[None]:
     """Require an editor, and add the request to the audit log if the route succeeds."""
     user = await _load_user(context, db, await get_session_id(request, credentials))
     if not user.is_editor:
         raise ForbiddenError("Only editors can do this.")
     editor_id = user.id
-    yield user
+    yield
     await record_request(db, request, editor_id)
 
 
 SIGNED_IN_ONLY = Depends(get_current_user)
 EDITOR_ONLY = Depends(authorize_editor, scope="function")
-CurrentEditor = Annotated[User, EDITOR_ONLY]

@@ -17,7 +17,7 @@ from tideflats.core.errors import InvalidInputError, NotFoundError
 from tideflats.core.events import emit_event, emit_resource_changed, get_board_room
 from tideflats.core.port_time import get_current_time, get_port_date
 from tideflats.core.tables.report import UploadReport
-from tideflats.push.service import cancel_board_push, enqueue_board_push
+from tideflats.push.service import cancel_push, enqueue_board_push
 
 BOARDS_TAG = "Boards"
 # A board with a mistyped future date would hide every real board from "latest".
@@ -160,7 +160,7 @@ async def withdraw_board(db: AsyncSession, board_id: uuid.UUID) -> BoardRecord:
     )
     if newest_remaining:
         newest_remaining.is_current = True
-    await cancel_board_push(db, board_id=record.id)
+    await cancel_push(db, record.id)
     await emit_resource_changed(db, BOARDS_TAG)
     return record
 

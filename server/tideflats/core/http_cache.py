@@ -10,6 +10,15 @@ from fastapi import Request, Response
 REVALIDATE_HEADERS = {"Cache-Control": "private, no-cache"}
 
 
+def create_version_headers(version: object) -> dict[str, str]:
+    return {**REVALIDATE_HEADERS, "ETag": f'"{version}"'}
+
+
+def has_cached_version(request: Request, version: object) -> bool:
+    # A substring test also accepts a list of tags, and the weak form that a proxy makes.
+    return f'"{version}"' in request.headers.get("If-None-Match", "")
+
+
 class VersionCache:
     """The most recently used JSON bodies. A version never changes, so no entry is ever stale."""
 
@@ -23,9 +32,8 @@ class VersionCache:
         """Answer with null if there is no version, 304 if the client has it, or else its body."""
         if version_id is None:
             return Response(b"null", headers=REVALIDATE_HEADERS, media_type="application/json")
-        headers = {**REVALIDATE_HEADERS, "ETag": f'"{version_id}"'}
-        # A substring test also accepts a list of tags, and the weak form that a proxy makes.
-        if headers["ETag"] in request.headers.get("If-None-Match", ""):
+        headers = create_version_headers(version_id)
+        if has_cached_version(request, version_id):
             return Response(status_code=304, headers=headers)
         body = await self._get_body(version_id)
         return Response(body, headers=headers, media_type="application/json")

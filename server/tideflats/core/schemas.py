@@ -4,11 +4,12 @@ import datetime as dt
 import re
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, field_validator
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 2000
 MAX_YEAR = 2099
+WORK_NUMBER_PATTERN = re.compile("[0-9]{3,7}")
 
 # PostgreSQL stores neither NUL nor a lone surrogate.
 _UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
@@ -51,14 +52,20 @@ def check_year_range(date: dt.date) -> dt.date:
     return date
 
 
+def _check_instant_range(instant: dt.datetime) -> dt.datetime:
+    check_year_range(instant.date())
+    return instant.astimezone(dt.UTC)
+
+
 def _check_work_number(work_number: str) -> str:
-    if not re.fullmatch("[0-9]{3,7}", work_number):
+    if not WORK_NUMBER_PATTERN.fullmatch(work_number):
         raise ValueError("A work number has 3 to 7 digits.")
     return work_number
 
 
 # The bounded range keeps date arithmetic from overflowing.
 BoundedDate = Annotated[dt.date, AfterValidator(check_year_range)]
+BoundedInstant = Annotated[AwareDatetime, AfterValidator(_check_instant_range)]
 ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$", examples=["08:00"])]
 WorkNumber = Annotated[str, AfterValidator(_check_work_number)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]

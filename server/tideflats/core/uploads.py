@@ -1,7 +1,7 @@
 """Uploads travel as the raw request body, so a route authenticates before it reads any byte.
 
 @router.post("/example", max_body_size=5 * MEGABYTE, openapi_extra=BINARY_REQUEST_BODY)
-async def upload_example(editor: CurrentEditor, request: Request, db: DatabaseSession):
+async def upload_example(user: CurrentUser, request: Request, db: DatabaseSession):
     data = await read_upload(request, db)
 """
 

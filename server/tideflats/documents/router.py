@@ -5,6 +5,7 @@ from fastapi import APIRouter, Request, Response
 from tideflats.audit.service import add_audit_details
 from tideflats.auth.dependencies import EDITOR_ONLY, SIGNED_IN_ONLY
 from tideflats.core.context import DatabaseSession
+from tideflats.core.http_cache import create_version_headers, has_cached_version
 from tideflats.documents import service
 from tideflats.documents.schemas import Document, DocumentInput
 
@@ -16,9 +17,9 @@ async def list_documents(
     request: Request, response: Response, db: DatabaseSession
 ) -> list[Document] | Response:
     """All documents with their text, for offline reading and search. Supports If-None-Match."""
-    etag = f'"{await service.get_list_version(db)}"'
-    headers = {"Cache-Control": "private, no-cache", "ETag": etag}
-    if etag in request.headers.get("If-None-Match", ""):
+    version = await service.get_list_version(db)
+    headers = create_version_headers(version)
+    if has_cached_version(request, version):
         return Response(status_code=304, headers=headers)
     response.headers.update(headers)
     return [Document.model_validate(record) for record in await service.list_documents(db)]

@@ -1,19 +1,16 @@
 import datetime as dt
 import uuid
 from enum import StrEnum
-from typing import Annotated
 
-from pydantic import AfterValidator, AwareDatetime, Field, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
-from tideflats.core.schemas import ApiModel, check_year_range
+from tideflats.core.schemas import ApiModel, BoundedInstant
 from tideflats.core.tables.report import UploadReport
 from tideflats.notices.models import NoticeKind
 
 MAX_TITLE_LENGTH = 120
 MAX_BODY_LENGTH = 4_000
 END_BEFORE_START_MESSAGE = "The end must be after the start."
-
-BoundedInstant = Annotated[AwareDatetime, AfterValidator(check_year_range)]
 
 
 class NoticeInput(ApiModel):

@@ -122,10 +122,6 @@ async def enqueue_board_push(
     )
 
 
-async def cancel_board_push(db: AsyncSession, *, board_id: uuid.UUID) -> None:
-    await cancel_push(db, board_id)
-
-
 async def get_push_health(db: AsyncSession) -> PushHealth:
     is_pending = PushDelivery.status == DeliveryStatus.PENDING
     is_recent = is_pending | (PushDelivery.finished_at > get_current_time() - HEALTH_WINDOW)

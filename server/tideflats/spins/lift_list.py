@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tideflats.core.database import acquire_transaction_lock
 from tideflats.core.errors import InvalidInputError
 from tideflats.core.port_time import get_current_time
+from tideflats.core.schemas import WORK_NUMBER_PATTERN
 from tideflats.core.tables import cells
 from tideflats.core.tables.reader import Column, Table
 from tideflats.core.tables.report import UploadReport
@@ -80,7 +81,7 @@ async def search_entries(db: AsyncSession, query: str) -> LiftListMatches:
 
 def _create_condition(query: str) -> ColumnElement[bool]:
     key = fold_name(query)
-    if re.fullmatch("[0-9]{3,7}", key):
+    if WORK_NUMBER_PATTERN.fullmatch(key):
         return LiftEntryRecord.work_number == key
     if key.isdigit() or len(key) < MIN_NAME_QUERY_LENGTH:
         message = "Type a work number of 3 to 7 digits, or at least 2 letters of a last name."

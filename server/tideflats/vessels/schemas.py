@@ -2,9 +2,9 @@ import datetime as dt
 import uuid
 from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
-from tideflats.core.schemas import ApiModel, Latitude, Longitude, check_year_range
+from tideflats.core.schemas import ApiModel, BoundedInstant, Latitude, Longitude
 from tideflats.core.tables.report import UploadReport
 from tideflats.vessels.enums import MapFeatureKind, VesselStatus, VesselType
 from tideflats.vessels.names import MAX_NAME_LENGTH, parse_vessel_name
@@ -22,17 +22,11 @@ def check_call_duration(arrive: dt.datetime, depart: dt.datetime | None) -> None
         raise ValueError(f"A call lasts at most {MAX_CALL_DURATION.days} days. Check the dates.")
 
 
-def _check_instant_range(instant: dt.datetime) -> dt.datetime:
-    check_year_range(instant.date())
-    return instant.astimezone(dt.UTC)
-
-
 def _convert_blank_to_none(text: str | None) -> str | None:
     return text or None
 
 
 VesselName = Annotated[str, Field(max_length=MAX_NAME_LENGTH), AfterValidator(parse_vessel_name)]
-BoundedInstant = Annotated[AwareDatetime, AfterValidator(_check_instant_range)]
 Label = Annotated[
     str | None, Field(max_length=MAX_LABEL_LENGTH), AfterValidator(_convert_blank_to_none)
 ]

@@ -5,7 +5,7 @@ import re
 from decimal import ROUND_HALF_UP, Decimal
 
 from tideflats.core.port_time import PORT_TIME_ZONE
-from tideflats.core.schemas import check_year_range
+from tideflats.core.schemas import WORK_NUMBER_PATTERN, check_year_range
 
 MAX_QUOTED_LENGTH = 40
 
@@ -82,7 +82,7 @@ def parse_money_as_cents(text: str, *, max_dollars: int = 10_000_000) -> int:
 
 
 def parse_work_number(text: str) -> str:
-    if not re.fullmatch("[0-9]{3,7}", text):
+    if not WORK_NUMBER_PATTERN.fullmatch(text):
         raise ValueError(f"{quote_cell(text)} isn’t a work number of 3 to 7 digits.")
     return text
 
