@@ -128,6 +128,26 @@ def test_workbook_that_expands_past_the_limit_is_refused():
         read_cells(buffer.getvalue())
 
 
+def build_sheet_archive(row_xml, row_count):
+    """Only the sheet: openpyxl cannot open it, so a test sees whether parsing was reached."""
+    buffer = io.BytesIO()
+    with zipfile.ZipFile(buffer, "w", zipfile.ZIP_DEFLATED) as archive:
+        archive.writestr("xl/worksheets/sheet1.xml", row_xml * row_count)
+    return buffer.getvalue()
+
+
+@pytest.mark.parametrize("cell_xml", ["<c><v>1</v></c>", "<c><is><t>a</t></is></c>"])
+def test_workbook_with_too_many_rows_is_refused_before_parsing(cell_xml):
+    with pytest.raises(InvalidInputError, match="too many rows: at least 60,000"):
+        read_cells(build_sheet_archive(f"<row>{cell_xml}</row>", 60_000))
+
+
+@pytest.mark.parametrize("cell_xml", ['<c s="1"/>', "<c><f>A1</f><v></v></c>"])
+def test_rows_without_values_do_not_count_as_too_many(cell_xml):
+    with pytest.raises(InvalidInputError, match="workbook can’t be read"):
+        read_cells(build_sheet_archive(f"<row>{cell_xml}</row>", 60_000))
+
+
 @given(
     names=st.lists(st.text('ab,;|"é’', min_size=1), min_size=1),
     delimiter=st.sampled_from(",;\t|"),

@@ -24,9 +24,7 @@ def read_worksheets(data: bytes, max_record_count: int) -> dict[str, list[Record
     worksheets: dict[str, list[Record]] = {}
     try:
         with zipfile.ZipFile(io.BytesIO(data)) as archive:
-            uncompressed_bytes = sum(member.file_size for member in archive.infolist())
-        if uncompressed_bytes > MAX_UNCOMPRESSED_BYTES:
-            raise InvalidInputError("This workbook is too large. Split it, or save it as CSV.")
+            _check_size(archive, max_record_count)
         for count, (sheet_name, record) in enumerate(_iterate_records(data), start=1):
             worksheets.setdefault(sheet_name, []).append(record)
             if count >= max_record_count:
@@ -38,6 +36,24 @@ def read_worksheets(data: bytes, max_record_count: int) -> dict[str, list[Record
             "This workbook can’t be read. Save it again as .xlsx or CSV."
         ) from error
     return worksheets
+
+
+def _check_size(archive: zipfile.ZipFile, max_record_count: int) -> None:
+    """Refuse an oversized workbook before openpyxl spends seconds on its cells."""
+    if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
+        raise InvalidInputError("This workbook is too large. Split it, or save it as CSV.")
+    # A lower bound: the rows whose last cell has a number, a shared string or an inline string.
+    row_count = 0
+    for member in archive.infolist():
+        if member.filename.startswith("xl/worksheets/"):
+            xml = archive.read(member)
+            row_count += xml.count(b"</v></c></row>") - xml.count(b"<v></v></c></row>")
+            row_count += xml.count(b"</is></c></row>")
+    if row_count >= max_record_count:
+        raise InvalidInputError(
+            f"This workbook has too many rows: at least {row_count:,}, with any hidden sheets. "
+            "Split it up."
+        )
 
 
 def _iterate_records(data: bytes) -> Iterator[tuple[str, Record]]:
