@@ -109,3 +109,11 @@ async def test_lookups_are_limited_to_one_hundred_an_hour(worker):
     ]
 
     assert statuses[-2:] == [200, 429]
+
+
+async def test_list_longer_than_an_insert_batch_is_saved_whole(editor):
+    lines = [f"{1000 + index},Heron,B,Active" for index in range(1201)]
+
+    await editor.post("/lift-list", content="\n".join(["Reg,Last,Class,Status", *lines]))
+
+    assert (await editor.get("/lift-list/status")).json()["entryCount"] == 1201

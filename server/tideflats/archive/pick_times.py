@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tideflats.archive.models import PickTimesRecord
 from tideflats.archive.schemas import DispatchPickTimes, PickTimes, PickTimesUpload
+from tideflats.core.database import insert_in_batches
 from tideflats.core.enums import DispatchSession
 from tideflats.core.events import emit_resource_changed
 from tideflats.core.tables import cells
@@ -40,12 +41,13 @@ async def list_recent(db: AsyncSession) -> list[DispatchPickTimes]:
 
 async def save_all(db: AsyncSession, dispatches: list[DispatchPickTimes]) -> None:
     statement = insert(PickTimesRecord)
-    await db.execute(
+    await insert_in_batches(
+        db,
         statement.on_conflict_do_update(
             index_elements=[PickTimesRecord.date, PickTimesRecord.session],
             set_={name: statement.excluded[name] for name in PickTimes.model_fields},
-        ).execution_options(render_nulls=True),
-        [dispatch.model_dump(by_alias=False) for dispatch in dispatches],
+        ),
+        (dispatch.model_dump(by_alias=False) for dispatch in dispatches),
     )
     await emit_resource_changed(db, SUMMARY_TAG)
 

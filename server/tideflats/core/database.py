@@ -3,10 +3,12 @@
 import datetime as dt
 import enum
 import uuid
+from collections.abc import Iterable
 from contextlib import AbstractAsyncContextManager
+from itertools import islice
 from typing import Annotated, Any, ClassVar
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, func, select
+from sqlalchemy import DateTime, Enum, ForeignKey, Insert, MetaData, Text, func, select
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -19,6 +21,7 @@ from tideflats.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 8
+INSERT_BATCH_SIZE = 500
 
 # libpq parameters. TCP keepalives in both directions detect a host that vanished without closing
 # its connections, so that a dead worker's lock is released in about 30 s and not in 2 hours.
@@ -101,3 +104,13 @@ def _create_engine(settings: DatabaseSettings, **options: object) -> AsyncEngine
 async def acquire_transaction_lock(db: AsyncSession, name: str) -> None:
     """Wait for the advisory lock `name`, which is held until the transaction ends."""
     await db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+
+
+async def insert_in_batches(
+    db: AsyncSession, statement: Insert, rows: Iterable[dict[str, Any]]
+) -> None:
+    """Insert a large upload. Preparing all `rows` at once would stall the event loop."""
+    row_iterator = iter(rows)
+    while batch := list(islice(row_iterator, INSERT_BATCH_SIZE)):
+        # Without render_nulls, each pattern of null columns gets a statement of its own.
+        await db.execute(statement.execution_options(render_nulls=True), batch)

@@ -8,7 +8,7 @@ from functools import partial
 from sqlalchemy import delete, exists, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tideflats.core.database import acquire_transaction_lock
+from tideflats.core.database import acquire_transaction_lock, insert_in_batches
 from tideflats.core.tables import cells
 from tideflats.core.tables.reader import Column, Table
 from tideflats.core.tables.report import UploadReport
@@ -94,8 +94,8 @@ def _parse_table(table: Table, report: UploadReport) -> list[ClerkEarning]:
 
 async def replace_periods(db: AsyncSession, earnings: list[ClerkEarning]) -> None:
     await delete_periods(db, {earning.period_start for earning in earnings})
-    await db.execute(
-        insert(ClerkEarningRecord), [earning.model_dump(by_alias=False) for earning in earnings]
+    await insert_in_batches(
+        db, insert(ClerkEarningRecord), (earning.model_dump(by_alias=False) for earning in earnings)
     )
 
 

@@ -8,7 +8,7 @@ from functools import partial
 from sqlalchemy import ColumnElement, delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tideflats.core.database import acquire_transaction_lock
+from tideflats.core.database import acquire_transaction_lock, insert_in_batches
 from tideflats.core.errors import InvalidInputError
 from tideflats.core.port_time import get_current_time
 from tideflats.core.schemas import WORK_NUMBER_PATTERN
@@ -138,10 +138,11 @@ def _parse_table(table: Table, report: UploadReport) -> list[LiftEntry]:
 async def replace_entries(db: AsyncSession, entries: list[LiftEntry]) -> None:
     await acquire_transaction_lock(db, "lift-list")
     await db.execute(delete(LiftEntryRecord))
-    await db.execute(
+    await insert_in_batches(
+        db,
         insert(LiftEntryRecord).values(updated_at=get_current_time()),
-        [
+        (
             entry.model_dump(by_alias=False) | {"search_keys": create_search_keys(entry.last_name)}
             for entry in entries
-        ],
+        ),
     )

@@ -6,7 +6,7 @@ import datetime as dt
 from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tideflats.core.database import acquire_transaction_lock
+from tideflats.core.database import acquire_transaction_lock, insert_in_batches
 from tideflats.core.errors import NotFoundError
 from tideflats.core.events import emit_resource_changed
 from tideflats.core.port_time import get_current_time, get_port_date
@@ -93,9 +93,8 @@ async def replace_sheet(
             **key, worker_count=len(rows), uploaded_at=get_current_time()
         )
     )
-    await db.execute(
-        insert(SpinRowRecord).execution_options(render_nulls=True),
-        [key | row.model_dump(by_alias=False) for row in rows],
+    await insert_in_batches(
+        db, insert(SpinRowRecord), (key | row.model_dump(by_alias=False) for row in rows)
     )
 
 
