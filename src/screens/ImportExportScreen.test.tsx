@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTimebookCsv } from 'src/features/csv/exportCsv';
+import { openTimebookDatabase } from 'src/features/records/timebookDatabase';
 import { setClock } from 'src/testing/clock';
+import { TEST_PROFILE } from 'src/testing/renderApp';
 import { pressControl, renderTimebook, TIMEBOOK_TEST_TIME } from 'src/testing/renderTimebook';
 import { createTestFiles } from 'src/testing/testFiles';
 import { createDailyShifts, tables } from 'src/testing/timebookFixtures';
@@ -54,6 +56,17 @@ test('rows past the free limit are listed as not imported', async () => {
 
   expect(await screen.findByText('Line 4 · Not imported: needs a plan')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 2 shifts' })).toBeEnabled();
+});
+
+test('a running import shows its progress', async () => {
+  const phone = await previewFile(createCsv(3));
+  const database = await openTimebookDatabase(phone.databases, TEST_PROFILE.id);
+  // The import queues behind this transaction, which never ends.
+  void database.runTransaction(() => new Promise(() => {}));
+
+  await pressControl('Import 3 shifts');
+
+  expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeOnTheScreen();
 });
 
 test('a refused file shows the cause', async () => {
