@@ -311,7 +311,7 @@ textarea.control {
     line-height: 1.2;
   }
 
-  :is(.page-header > .row, .toolbar, .hero .row) > * {
+  :is(.page-header > .row, .toolbar, .hero-text .row) > * {
     flex-grow: 1;
   }
 

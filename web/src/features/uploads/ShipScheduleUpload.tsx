@@ -25,10 +25,10 @@ export function ShipScheduleUpload(): ReactNode {
   return (
     <TableUpload
       template="shipSchedule"
-      instructions="The seaport alliance’s workbook as it comes, or a CSV with at least Vessel Name and ETA, in port time. A new copy moves calls; it does not add them twice."
+      instructions="The seaport alliance’s workbook as it comes, or a CSV with at least Vessel Name and ETA, in port time. Upload the whole schedule: it moves the calls that changed, and cancels earlier uploaded ones that it leaves out."
       upload={uploadShipSchedule}
       describeResult={({ addedCount, movedCount, cancelledCount }) =>
-        `${formatCount(addedCount + movedCount + cancelledCount, 'change')} to the calendar.`
+        `Adds ${formatCount(addedCount, 'call')}, moves ${formatInteger(movedCount)} and cancels ${formatInteger(cancelledCount)}.`
       }
       renderPreview={(result) => <SchedulePreview result={result} />}
     >
