@@ -17,7 +17,7 @@ async function setVisibility(page: Page, state: DocumentVisibilityState): Promis
   }, state);
 }
 
-test('acceptance 11: a board published in the background sends one push, which opens it', async ({
+test('acceptance check 11: a board published in the background sends one push, which opens it', async ({
   phone,
   page,
   server,
