@@ -1963,7 +1963,7 @@ export type Job = {
   startTime: string;
   /** Null for the code's standard shift. */
   minutes: number | null;
-  /** Null for the code's standard overtime. */
+  /** Null for the code's standard overtime, or for none if `minutes` is given. */
   otMinutes: number | null;
   payLines: PayLine[] | null;
   note: string | null;
@@ -2026,7 +2026,7 @@ export type JobContent = {
   startTime: string;
   /** Null for the code's standard shift. */
   minutes: number | null;
-  /** Null for the code's standard overtime. */
+  /** Null for the code's standard overtime, or for none if `minutes` is given. */
   otMinutes: number | null;
   payLines: PayLine[] | null;
   note: string | null;

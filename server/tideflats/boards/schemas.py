@@ -33,7 +33,9 @@ class JobContent(ApiModel):
     headcount: int
     start_time: ClockTime
     minutes: int | None = Field(description="Null for the code's standard shift.")
-    ot_minutes: int | None = Field(description="Null for the code's standard overtime.")
+    ot_minutes: int | None = Field(
+        description="Null for the code's standard overtime, or for none if `minutes` is given."
+    )
     pay_lines: list[PayLine] | None
     note: str | None
 

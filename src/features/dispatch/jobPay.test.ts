@@ -38,3 +38,9 @@ test("the publisher's pay lines replace the calculated ones", () => {
 test('a job that matched no code has no rate', () => {
   expect(calculateJobPay(tables, dayBoard, createJob({ jobCode: null }), true)).toBeNull();
 });
+
+test('a job with stated hours and blank overtime has no overtime', () => {
+  const job = createJob({ jobCode: 'STRAD', minutes: 240 });
+
+  expect(convertJobToShift(tables, dayBoard, job).otMinutes).toBe(0);
+});

@@ -37,7 +37,8 @@ export function convertJobToShift(tables: PayTables, board: BoardIdentity, job: 
     terminalId: job.terminalId,
     vesselName: job.vesselName && formatShipName(job.vesselName),
     minutes: job.minutes ?? standardHours.minutes,
-    otMinutes: job.otMinutes ?? standardHours.otMinutes,
+    // The standard overtime belongs to the standard shift, not to hours that the board states.
+    otMinutes: job.otMinutes ?? (job.minutes === null ? standardHours.otMinutes : 0),
   };
 }
 
