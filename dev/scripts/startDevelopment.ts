@@ -55,7 +55,10 @@ async function startDevelopment(): Promise<void> {
   const { commands, result } = concurrently(
     [
       // 0.0.0.0 lets a phone on the same network reach the API.
-      { name: 'api', command: `${python} api --host 0.0.0.0 --port ${API_PORT}` },
+      {
+        name: 'api',
+        command: `${python} api --host 0.0.0.0 --port ${API_PORT} --website-url http://localhost:${WEBSITE_PORT}`,
+      },
       { name: 'worker', command: `${python} worker` },
       {
         name: 'website',

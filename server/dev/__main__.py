@@ -7,6 +7,7 @@ import logging
 import typer
 from alembic.autogenerate import produce_migrations, render_python_code
 from alembic.migration import MigrationContext
+from fastapi.responses import RedirectResponse
 from sqlalchemy import NullPool, create_engine, make_url
 
 from dev.app import create_dev_app, create_dev_services
@@ -46,12 +47,16 @@ def prepare_database() -> None:
 
 
 @commands.command("api")
-def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+def serve_api(host: str = "127.0.0.1", port: int = 8000, website_url: str | None = None) -> None:
     """Serve the API with stand-in services and the /dev routes."""
     settings = DevSettings()
     if "public_url" not in settings.model_fields_set:
         settings.public_url = f"http://localhost:{port}"
-    create_http_server(create_dev_app(settings), host, port).run()
+    app = create_dev_app(settings)
+    if website_url:
+        # The app links to this page on the API's origin, where production serves the website.
+        app.add_route("/privacy", lambda _request: RedirectResponse(f"{website_url}/privacy"))
+    create_http_server(app, host, port).run()
 
 
 @commands.command("worker")

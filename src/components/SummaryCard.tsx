@@ -29,7 +29,7 @@ export function SummaryCard({
   return (
     <Card>
       <View>
-        <Row justify="space-between" gap="sm" style={styles.labelRow}>
+        <Row justify="space-between" wrap style={styles.labelRow}>
           <Text variant="caption" color="textMuted" style={styles.label}>
             {label}
           </Text>
@@ -84,9 +84,9 @@ export function SummaryBar({ items }: { items: SummaryBarItem[] }): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  labelRow: { minHeight: 22 },
-  label: { flex: 1 },
+const useStyles = createStylesHook(({ colors, spacing }) => ({
+  labelRow: { minHeight: 22, columnGap: spacing.sm },
+  label: { flexShrink: 1 },
   item: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   dividedItem: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { Linking } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { renderApp, restartApp } from 'src/testing/renderApp';
@@ -86,4 +87,13 @@ test('toasts stand above the open keyboard', async () => {
   await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
 
   expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBe(384);
+});
+
+test("Privacy opens the website's privacy page", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ user: 'guest', path: 'settings' });
+
+  fireEvent.press(screen.getByText('Privacy'));
+
+  expect(openUrl).toHaveBeenCalledWith('http://localhost/privacy');
 });

@@ -1,16 +1,20 @@
 import Constants from 'expo-constants';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 
 import { Button } from 'src/components/Button';
 import { Card, CardList } from 'src/components/Card';
 import { useConfirm } from 'src/components/ConfirmDialog';
+import { ListRow } from 'src/components/ListRow';
 import { Logo } from 'src/components/Logo';
 import { Screen } from 'src/components/Screen';
 import { ScrollContent } from 'src/components/ScrollContent';
 import { Section } from 'src/components/SectionHeader';
 import { Row } from 'src/components/Stack';
 import { Text } from 'src/components/Text';
+import { IconTile } from 'src/components/Tile';
 import { showErrorToast } from 'src/components/Toast';
 import { AccountSettings } from 'src/features/account/AccountSettings';
 import { selectIsSignedIn } from 'src/features/auth/authSlice';
@@ -23,6 +27,7 @@ import { AccountRow } from 'src/features/profile/components/AccountRow';
 import { ProfileSettings } from 'src/features/profile/components/ProfileSettings';
 import { NotificationsSettingsRow } from 'src/features/push/components/NotificationsSettingsRow';
 import { useAppDispatch, useAppSelector } from 'src/hooks/redux';
+import { useServices } from 'src/hooks/useServices';
 import { INDEPENDENCE_STATEMENT } from 'src/utils/independence';
 import { formatCount } from 'src/utils/text';
 
@@ -53,6 +58,8 @@ export function SettingsScreen(): ReactNode {
 }
 
 function AboutSection(): ReactNode {
+  const { httpClient } = useServices();
+
   return (
     <Section title="About">
       <Card>
@@ -64,6 +71,15 @@ function AboutSection(): ReactNode {
           {INDEPENDENCE_STATEMENT} Pay figures are estimates before taxes.
         </Text>
       </Card>
+      <CardList>
+        <ListRow
+          role="link"
+          leading={<IconTile icon={ShieldCheck} />}
+          title="Privacy"
+          subtitle="What Tideflats stores, and what it cannot see"
+          onPress={() => Linking.openURL(`${httpClient.baseUrl}/privacy`).catch(showErrorToast)}
+        />
+      </CardList>
     </Section>
   );
 }

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { writeRecords } from 'src/features/records/recordRepository';
 import { openTimebookDatabase } from 'src/features/records/timebookDatabase';
 import type { Shift } from 'src/features/records/types';
+import { setAppState } from 'src/testing/appState';
 import { createRandomDeviceKey } from 'src/testing/backup/testAccount';
 import { createInMemoryDatabases } from 'src/testing/inMemoryDatabases';
 import { createInMemoryStorage } from 'src/testing/inMemoryStorage';
@@ -131,11 +131,6 @@ describe('a sync starts', () => {
     await waitFor(() =>
       expect(phone.requests.map(({ route }) => route)).toContain('GET /timebook/backup'),
     );
-  }
-
-  function setAppState(state: 'active' | 'background') {
-    AppState.currentState = state;
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
   }
 
   test('when another device has pushed', () =>

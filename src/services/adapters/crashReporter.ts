@@ -9,6 +9,7 @@ export function startCrashReporter(dsn: string | undefined): CrashReporter {
     Sentry.init({
       dsn,
       sendDefaultPii: false,
+      enableAutoSessionTracking: false,
       // Breadcrumbs hold URLs, console output and tapped labels, and those of a native crash
       // never pass through `beforeSend`.
       maxBreadcrumbs: 0,

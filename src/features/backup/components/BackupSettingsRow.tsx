@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
 import { ListRow } from 'src/components/ListRow';
 import { Pill } from 'src/components/Pill';
+import { IconTile } from 'src/components/Tile';
 
 import { useBackupStatus } from '../useBackupStatus';
 
@@ -12,6 +14,7 @@ export function BackupSettingsRow(): ReactNode {
 
   return (
     <ListRow
+      leading={<IconTile icon={CloudUpload} />}
       title="Backup"
       titleBadge={status && <Pill label={status.label} tone={status.tone} icon={status.icon} />}
       onPress={() => navigation.navigate('Backup')}

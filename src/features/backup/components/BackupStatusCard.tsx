@@ -50,7 +50,7 @@ function SyncControls({ label }: { label: string }): ReactNode {
     <Column gap="md">
       <SummaryBar
         items={[
-          { label: 'Shifts', value: formatInteger(shiftCount) },
+          { label: shiftCount === 1 ? 'Shift' : 'Shifts', value: formatInteger(shiftCount) },
           { label: 'Stubs', value: formatInteger(payStubCount) },
           { label: 'Waiting', value: formatInteger(waitingChangeCount) },
         ]}

@@ -10,13 +10,14 @@ import { useAppSelector } from 'src/hooks/redux';
 import { joinDetails } from 'src/utils/text';
 
 import { selectProfile } from '../profileState';
+import { formatWorkerClass } from '../workerClass';
 
 /** Who is signed in, or for a guest the way to sign in. */
 export function AccountRow(): ReactNode {
   const navigation = useNavigation();
   const email = useAppSelector(selectEmail);
   const { workerClass, workNumber, isEditor } = useAppSelector(selectProfile) ?? {};
-  const classLabel = workerClass === 'Casual' ? workerClass : workerClass && `Class ${workerClass}`;
+  const classLabel = workerClass && formatWorkerClass(workerClass);
 
   return (
     <CardList>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
 import { ListRow } from 'src/components/ListRow';
 import { Pill } from 'src/components/Pill';
-import { Text } from 'src/components/Text';
+import { IconTile } from 'src/components/Tile';
 import { selectProfile } from 'src/features/profile/profileState';
 import { useAppSelector } from 'src/hooks/redux';
 
@@ -15,19 +16,14 @@ export function NotificationsSettingsRow(): ReactNode {
   const isRefused = useAppSelector(selectPushStatus) === 'refused';
   const mutedCount = useAppSelector(selectProfile)?.mutedPushTopics.length ?? 0;
   const topicCount = PUSH_CHANNELS.length;
+  const summary = mutedCount === 0 ? 'All on' : `${topicCount - mutedCount} of ${topicCount} on`;
 
   return (
     <ListRow
+      leading={<IconTile icon={Bell} />}
       title="Notifications"
-      trailing={
-        isRefused ? (
-          <Pill tone="warning" label="Off" />
-        ) : (
-          <Text color="textMuted">
-            {mutedCount === 0 ? 'All on' : `${topicCount - mutedCount} of ${topicCount} on`}
-          </Text>
-        )
-      }
+      titleBadge={isRefused && <Pill tone="warning" label="Off" />}
+      subtitle={isRefused ? undefined : summary}
       onPress={() => navigation.navigate('Notifications')}
     />
   );

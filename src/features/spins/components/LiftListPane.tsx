@@ -10,6 +10,7 @@ import { Pill } from 'src/components/Pill';
 import { Section } from 'src/components/SectionHeader';
 import { Text } from 'src/components/Text';
 import { Tile } from 'src/components/Tile';
+import { formatWorkerClass } from 'src/features/profile/workerClass';
 import { getWorkNumberError } from 'src/features/profile/workNumber';
 import { formatPortDateTime } from 'src/utils/portTime';
 import { formatCount, joinDetails } from 'src/utils/text';
@@ -73,7 +74,7 @@ function LiftEntries({ matches, query }: { matches: LiftListMatches; query: stri
       <CardList>
         {entries.map(({ workNumber, lastName, workerClass, status }) => {
           const isShortStatus = status.length <= MAX_PILL_LENGTH;
-          const className = workerClass === 'Casual' ? workerClass : `Class ${workerClass}`;
+          const className = formatWorkerClass(workerClass);
           return (
             <ListRow
               key={workNumber}

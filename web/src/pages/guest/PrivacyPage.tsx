@@ -83,9 +83,8 @@ export function PrivacyPage(): ReactNode {
             The app’s map is drawn by Google Maps, which sees your IP address and the area shown.
           </li>
           <li>
-            Sentry, a crash reporting service, may count how often the app starts and crashes. After
-            a crash it gets the error, where in the code it happened, and the phone’s model and
-            system. It gets no shifts and no passphrase.
+            After a crash, the reporting service Sentry gets the kind of error, where in the code it
+            happened, and the phone’s model and system. It gets no shifts and no passphrase.
           </li>
         </ul>
         <p>
