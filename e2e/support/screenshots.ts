@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
+import type { TextProps } from 'react-native';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/projectPaths';
 
@@ -12,15 +13,25 @@ const ANIMATION_DURATION_MS = 400;
  */
 async function scaleText(page: Page, scale: number): Promise<void> {
   await page.evaluate((requestedScale) => {
-    const selector = ':is([dir="auto"], input, textarea):not([data-scaled])';
-    for (const element of document.querySelectorAll<HTMLElement>(selector)) {
-      const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-      const props = { ...fiber?.return?.memoizedProps, ...fiber?.return?.return?.memoizedProps };
-      const factor = Math.min(requestedScale, props.maxFontSizeMultiplier ?? Infinity);
+    function findTextProps(element: Element): TextProps {
+      let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+      return fiber?.memoizedProps ?? {};
+    }
+
+    const selector = ':is([dir="auto"], span[class], input, textarea):not([data-scaled])';
+    // Measured first, because nested text inherits its size.
+    const measurements = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, props: findTextProps(element) };
+    });
+    for (const { element, fontSize, lineHeight, props } of measurements) {
+      const factor = Math.min(requestedScale, props.maxFontSizeMultiplier ?? Infinity);
       element.dataset.scaled = 'true';
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+    }
+    for (const { element, props } of measurements) {
       if (props.adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
         const fitRatio = (element.clientWidth - 1) / element.scrollWidth;
         element.style.fontSize = `${parseFloat(element.style.fontSize) * fitRatio}px`;

@@ -57,13 +57,11 @@ function createWebsite(page: Page, server: TestServer): Website {
       await page.keyboard.press('ControlOrMeta+V');
     },
     chooseFile: (label, name, content) =>
-      page
-        .getByLabel(label)
-        .setInputFiles({
-          name,
-          mimeType: 'application/octet-stream',
-          buffer: Buffer.from(content),
-        }),
+      page.getByLabel(label).setInputFiles({
+        name,
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(content),
+      }),
     async downloadText(buttonName) {
       const download = page.waitForEvent('download');
       await website.clickButton(buttonName);

@@ -116,3 +116,14 @@ test('deleting the account ends the phone’s session too', async ({ website, se
   await expect(website.page.getByRole('heading', { name: 'Account deleted' })).toBeVisible();
   await expect(server.sendRequest('GET', '/profile', { token })).rejects.toThrow('401');
 });
+
+test('signing out in one tab signs out the others', async ({ website, server }) => {
+  await website.openSignedIn('/my/account');
+  const otherTab = await website.page.context().newPage();
+  await otherTab.goto(`${server.url}/my/spins`);
+  await otherTab.getByRole('heading', { name: 'Save your work number' }).waitFor();
+
+  await website.clickButton('Sign out');
+
+  await expect(otherTab.getByRole('button', { name: 'E-mail me a code' })).toBeVisible();
+});

@@ -1,6 +1,9 @@
+import { execFileSync } from 'node:child_process';
+
 import { addDays } from 'src/utils/plainDate';
 import { getPortDate } from 'src/utils/portTime';
 
+import { PYTHON_PATH, SERVER_DIRECTORY } from '../../dev/scripts/projectPaths';
 import { startTestServer } from '../../dev/testing/testServer';
 import { createWavFile, expect, test as base } from '../support/website';
 
@@ -54,6 +57,18 @@ test('the board template passes the check', async ({ website }) => {
   await website.chooseFile('Choose or drop a board file', 'board.csv', template);
 
   await expect(website.page.getByText('27 jobs · 2 lines')).toBeVisible();
+});
+
+test('an Excel workbook passes the check', async ({ website }) => {
+  const script = `import sys; from tests.support import build_workbook
+rows = [["terminal", "job", "headcount", "start"], ["WUT", "CRANE", 6, "0700"]]
+sys.stdout.buffer.write(build_workbook({"Day": rows}))`;
+  const workbook = execFileSync(PYTHON_PATH, ['-c', script], { cwd: SERVER_DIRECTORY });
+  await website.openAsEditor('/desk/boards/new');
+
+  await website.chooseFile('Choose or drop a board file', 'board.xlsx', workbook);
+
+  await expect(website.page.getByText('6 jobs · 1 line')).toBeVisible();
 });
 
 test('a bad row is listed by line and blocks publishing', async ({ website }) => {
