@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { renderApp, restartApp } from 'src/testing/renderApp';
