@@ -1,4 +1,4 @@
-"""Sends each upload limit's largest legal input, and far more, to a production API process.
+"""Sends each limit's largest legal input, and far more, to a production API process.
 
 Usage: python -m tests.limit_drill [NAME_PART]. Each case gets a new process with capped memory.
 Needs Linux, for prlimit and /proc.
@@ -6,11 +6,13 @@ Needs Linux, for prlimit and /proc.
 
 import asyncio
 import io
+import json
 import re
 import resource
 import secrets
 import sys
 import time
+import uuid
 import wave
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -23,11 +25,21 @@ from dev.app import create_dev_services
 from dev.databases import create_temporary_database
 from dev.processes import build_production_environment, find_free_port, start_api, stop_process
 from dev.settings import DevSettings
+from tests.boards.builders import build_board_input, build_job
 from tests.support import build_workbook
+from tests.timebook.support import (
+    KEY_ID,
+    build_key,
+    build_record,
+    encode_base64,
+    insert_live_records,
+)
 from tideflats.auth.sessions import create_session
 from tideflats.core.context import create_context
 from tideflats.core.uploads import MEGABYTE
 from tideflats.migrations.runner import migrate_database
+from tideflats.timebook.models import TimebookBackup
+from tideflats.timebook.schemas import BackupKey
 
 MEMORY_CAP_BYTES = 1024 * MEGABYTE
 TIMEOUT_SECONDS = 60
@@ -37,7 +49,23 @@ BOARD = f"/boards/table?{IDENTITY}"
 SPINS = "/spin-sheets?weekStart=2026-01-03"
 PHOTOS = "/vessels/{vessel_id}/photos"
 TAPES = f"/tapes?{IDENTITY}"
+RECORDS = "/timebook/records"
+EPOCH = uuid.uuid4()
+STORED_RECORD_COUNT = 49_950
 SPIN_HEADER = ["reg", "class", "sat", "sun", "mon", "tue", "wed", "thu", "fri"]
+
+
+def build_board_json(byte_count):
+    """The jobs take 98% of a megabyte, and trailing spaces the rest of `byte_count`."""
+    jobs = [build_job(vesselName=f"Ship {index}", note="é" * 455) for index in range(1_000)]
+    content = json.dumps(build_board_input(*jobs), ensure_ascii=False).encode().ljust(byte_count)
+    return {"content": content, "headers": {"Content-Type": "application/json"}}
+
+
+def build_batch(record_count, byte_count=128, *, deleted=False):
+    ciphertext = encode_base64(secrets.token_bytes(byte_count))
+    records = [build_record(ciphertext=ciphertext, deleted=deleted) for _ in range(record_count)]
+    return {"json": {"keyId": KEY_ID, "epoch": str(EPOCH), "records": records}}
 
 
 def build_csv(header, row, count):
@@ -78,8 +106,20 @@ def repeat_bytes(pattern):
 
 # Name, path, a function that builds the request's arguments, and the expected status.
 CASES = (
+    ("JSON, 1 MB", "/boards", lambda: build_board_json(MEGABYTE), 200),
+    ("JSON, 1 MB and 1 byte", "/boards", lambda: build_board_json(MEGABYTE + 1), 413),
     ("JSON, 2 GB stream", "/auth/passcodes", build_endless_stream, 413),
     ("JSON, 300,000 bad jobs", "/boards", lambda: {"json": {"jobs": [{}] * 300_000}}, 422),
+    # Tombstones, so that these cases do not reach the limit on live records.
+    ("sync, 100 records of 4 KB", RECORDS, lambda: build_batch(100, 4_096, deleted=True), 200),
+    ("sync, 101 records", RECORDS, lambda: build_batch(101, deleted=True), 422),
+    ("sync, 3,000 records", RECORDS, lambda: build_batch(3_000, deleted=True), 422),
+    ("sync, 100,000 records", RECORDS, lambda: build_batch(100_000, deleted=True), 413),
+    ("sync, a record of 4,097 bytes", RECORDS, lambda: build_batch(1, 4_097, deleted=True), 422),
+    ("sync, a record of 700 KB", RECORDS, lambda: build_batch(1, 700_000, deleted=True), 422),
+    # If this refusal stored any record, the next case would fail.
+    ("sync, live record 50,050", RECORDS, lambda: build_batch(100), 422),
+    ("sync, live record 50,000", RECORDS, lambda: build_batch(50), 200),
     ("table, 2 GB stream", BOARD, build_endless_stream, 413),
     ("table, 10 MB of commas", BOARD, lambda: repeat_bytes(b","), 422),
     ("table, 10 MB of blank lines", BOARD, lambda: repeat_bytes(b"\n"), 422),
@@ -160,6 +200,13 @@ async def run_case(settings, token, path, arguments):
         await stop_process(api.process)
 
 
+async def seed_backup(db, user_id):
+    key = BackupKey.model_validate(build_key()).model_dump(by_alias=False)
+    db.add(TimebookBackup(user_id=user_id, epoch=EPOCH, **key))
+    await db.flush()
+    await insert_live_records(db, user_id, STORED_RECORD_COUNT)
+
+
 async def run_drill(name_part):
     failure_count = 0
     with create_temporary_database() as database_url, TemporaryDirectory() as directory:
@@ -171,6 +218,7 @@ async def run_drill(name_part):
         async with database.begin() as db:
             editor = await get_or_create_dev_user(db, EDITOR.email)
             token = (await create_session(db, settings, editor, "Drill")).token
+            await seed_backup(db, editor.id)
         await database.close_connections()
         for name, path, build_arguments, expected_status in CASES:
             if name_part in name:

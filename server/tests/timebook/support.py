@@ -2,6 +2,8 @@ import base64
 import uuid
 from dataclasses import dataclass
 
+from sqlalchemy import text
+
 from tests.support import ApiClient
 
 KEY_ID = "a" * 32
@@ -68,3 +70,16 @@ class Phone:
 async def turn_on_backup(client):
     await post_key(client, build_key())
     return Phone(client, {"keyId": KEY_ID, "epoch": (await get_cloud_copy(client))["epoch"]})
+
+
+async def insert_live_records(db, user_id, record_count):
+    """Fill an empty backup, faster than pushing would."""
+    parameters = {"user_id": user_id, "record_count": record_count}
+    for statement in (
+        "INSERT INTO timebook_records "
+        "(user_id, id, sequence, format_version, record_type, updated_at, deleted, ciphertext) "
+        "SELECT :user_id, gen_random_uuid(), n, 1, 'shift', 1000, false, repeat('x', 296)::bytea "
+        "FROM generate_series(1, CAST(:record_count AS integer)) AS n",
+        "UPDATE timebook_backups SET sequence = :record_count WHERE user_id = :user_id",
+    ):
+        await db.execute(text(statement), parameters)
