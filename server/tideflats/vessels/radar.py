@@ -78,7 +78,7 @@ async def build_vessel_list(db: AsyncSession) -> VesselList:
 async def list_radar_vessels(db: AsyncSession, vessel_id: uuid.UUID | None = None) -> list[Vessel]:
     """Return the ships in order of ETA or ETD; only that ship if `vessel_id` is given."""
     now = get_current_time()
-    calls_by_vessel = await _load_calls(db, now)
+    calls_by_vessel = await _load_calls(db, now, vessel_id)
     statement = (
         select(VesselRecord, AisStationRecord)
         .outerjoin(AisStationRecord, AisStationRecord.mmsi == VesselRecord.mmsi)
@@ -150,9 +150,11 @@ def _create_vessel(
     return vessel
 
 
-async def _load_calls(db: AsyncSession, now: dt.datetime) -> dict[uuid.UUID, list[Call]]:
+async def _load_calls(
+    db: AsyncSession, now: dt.datetime, vessel_id: uuid.UUID | None
+) -> dict[uuid.UUID, list[Call]]:
     earliest_end = now - SCHEDULE_TOLERANCE
-    records = await db.scalars(
+    statement = (
         select(VesselCallRecord)
         .where(
             VesselCallRecord.arrive.between(
@@ -162,8 +164,10 @@ async def _load_calls(db: AsyncSession, now: dt.datetime) -> dict[uuid.UUID, lis
         )
         .order_by(VesselCallRecord.arrive)
     )
+    if vessel_id:
+        statement = statement.where(VesselCallRecord.vessel_id == vessel_id)
     calls: dict[uuid.UUID, list[Call]] = {}
-    for record in records:
+    for record in await db.scalars(statement):
         call = Call(record.id, record.terminal_id, record.arrive, record.depart)
         calls.setdefault(record.vessel_id, []).append(call)
     return calls
