@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from sqlalchemy import text
 
 from tests.boards.builders import build_job, get_date
 
@@ -9,6 +10,13 @@ async def test_published_board_is_what_workers_read(publish, get_latest):
     publication = await publish()
 
     assert await get_latest() == publication["board"]
+
+
+async def test_jobs_are_inserted_in_one_statement(publish, db):
+    await publish(build_job(), build_job(note="Rail"), build_job(vesselName="Example Star"))
+
+    # cmin is the index, within its transaction, of the statement that inserted the row.
+    assert await db.scalar(text("SELECT count(DISTINCT cmin::text) FROM board_jobs")) == 1
 
 
 async def test_terminal_alias_and_job_title_are_resolved(publish):

@@ -49,4 +49,7 @@ class BoardRecord(Base):
     headcount: Mapped[int]
     # The early board that a final board is compared with, fixed at publication.
     early_board_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("boards.id"))
-    jobs: Mapped[list[JobRecord]] = relationship(lazy="raise", order_by=JobRecord.position)
+    # View-only, because publishing inserts the jobs in bulk.
+    jobs: Mapped[list[JobRecord]] = relationship(
+        lazy="raise", order_by=JobRecord.position, viewonly=True
+    )

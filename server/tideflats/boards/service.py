@@ -4,14 +4,14 @@ import datetime as dt
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from tideflats.boards.comparison import build_board, list_changes
 from tideflats.boards.models import BoardRecord, JobRecord
 from tideflats.boards.schemas import BoardIdentity, BoardPublication, BoardVersion, JobContent
-from tideflats.core.database import acquire_transaction_lock
+from tideflats.core.database import acquire_transaction_lock, insert_in_batches
 from tideflats.core.enums import BoardKind, DispatchSession
 from tideflats.core.errors import InvalidInputError, NotFoundError
 from tideflats.core.events import emit_event, emit_resource_changed, get_board_room
@@ -116,6 +116,17 @@ def _create_record(
     )
 
 
+async def _insert_jobs(db: AsyncSession, record: BoardRecord) -> None:
+    column_names = JobRecord.__table__.columns.keys()
+    rows = (
+        {name: getattr(job, name) for name in column_names} | {"board_id": record.id}
+        for job in record.jobs
+    )
+    # With RETURNING, SQLAlchemy sends multi-row statements. The archive's trigger rewrites the
+    # board's search vector once per statement, so one statement per row takes quadratic time.
+    await insert_in_batches(db, insert(JobRecord).returning(JobRecord.id), rows)
+
+
 async def _save_board(
     db: AsyncSession, record: BoardRecord, superseded: BoardRecord | None, *, sends_push: bool
 ) -> None:
@@ -124,6 +135,7 @@ async def _save_board(
         await db.flush()
     db.add(record)
     await db.flush()
+    await _insert_jobs(db, record)
     if sends_push:
         await enqueue_board_push(
             db,
