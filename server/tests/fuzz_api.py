@@ -31,6 +31,8 @@ def run_schemathesis(url, email):
     with TemporaryDirectory() as working_directory:
         return subprocess.call(
             [
+                # `poetry -C server install` can give the script a shebang relative to server/.
+                sys.executable,
                 Path(sys.executable).with_name("schemathesis"),
                 "run",
                 OPENAPI_PATH,
