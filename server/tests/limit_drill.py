@@ -78,10 +78,10 @@ def build_spin_workbook(row_count):
     return {"content": build_workbook({"A": [SPIN_HEADER, *rows]})}
 
 
-def build_photo(width, height, image_format):
+def build_photo(width, height, image_format, min_byte_count=0):
     buffer = io.BytesIO()
     Image.new("RGB", (width, height), "navy").save(buffer, image_format)
-    return {"content": buffer.getvalue()}
+    return {"content": buffer.getvalue().ljust(min_byte_count, b"\0")}
 
 
 def build_tape(megabytes):
@@ -149,8 +149,17 @@ CASES = (
         lambda: build_csv("reg,period_start,hours,earnings", "{},1/3/2026,40,2354.00", 50_000),
         200,
     ),
+    (
+        "table, 50,000 rows in 10 MB",
+        "/lift-list",
+        lambda: build_csv(
+            "reg,last,class,status,remarks", "{},Sample,B,Active," + "x" * 184, 50_000
+        ),
+        200,
+    ),
     ("workbook, 50,000 rows", SPINS, lambda: build_spin_workbook(50_000), 200),
     ("workbook, 100,000 rows", SPINS, lambda: build_spin_workbook(100_000), 422),
+    ("photo, 5 MB", PHOTOS, lambda: build_photo(4_000, 3_000, "JPEG", 5 * MEGABYTE), 201),
     ("photo, 49 megapixel JPEG", PHOTOS, lambda: build_photo(7_000, 7_000, "JPEG"), 201),
     ("photo, 49 megapixel PNG", PHOTOS, lambda: build_photo(7_000, 7_000, "PNG"), 201),
     ("photo, 144 megapixels", PHOTOS, lambda: build_photo(12_000, 12_000, "PNG"), 422),
