@@ -1,6 +1,12 @@
 import zoneData from 'moment-timezone/data/packed/latest.json';
 
-import { formatClockTime, formatPortDateTime, getPortDate, toInstantMs } from './portTime';
+import {
+  formatClockTime,
+  formatPortDateTime,
+  getPortClockTime,
+  getPortDate,
+  toInstantMs,
+} from './portTime';
 import portTimeZone from './portTimeZone.json';
 
 test('the bundled zone equals the one in moment-timezone', () => {
@@ -30,4 +36,13 @@ test('a time on an earlier day is shown with its date', () => {
   const nowMs = Date.parse('2027-01-12T16:00:00Z');
 
   expect(formatPortDateTime('2027-01-09T13:42:00Z', nowMs)).toBe('Jan 9, 5:42 AM');
+});
+
+test.each([
+  ['2027-03-14T09:59:00Z', '01:59'],
+  ['2027-03-14T10:00:00Z', '03:00'],
+  ['2027-11-07T08:59:00Z', '01:59'],
+  ['2027-11-07T09:00:00Z', '01:00'],
+])("at %s the port's clocks show %s", (instant, expected) => {
+  expect(getPortClockTime(instant)).toBe(expected);
 });

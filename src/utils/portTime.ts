@@ -7,6 +7,7 @@ const PORT_TIME_ZONE = 'America/Los_Angeles';
 
 // The full zone database would add 750 KB to the bundle, so only the port's zone is loaded.
 moment.tz.add(portTimeZone.packedZone);
+const portZone = moment.tz.zone(PORT_TIME_ZONE)!;
 
 /** Milliseconds since the epoch, or an ISO 8601 timestamp with an offset. */
 export type Instant = number | string;
@@ -14,12 +15,18 @@ export type Instant = number | string;
 /** A time of day at the port as `HH:mm`. String order is time order. */
 export type ClockTime = string;
 
+/** The port's wall clock as `YYYY-MM-DDTHH:mm…`. Formatting with moment takes 20 times as long. */
+function toPortIsoString(instant: Instant): string {
+  const instantMs = new Date(instant).getTime();
+  return new Date(instantMs - portZone.utcOffset(instantMs) * 60_000).toISOString();
+}
+
 export function getPortDate(instant: Instant): PlainDate {
-  return moment.tz(instant, PORT_TIME_ZONE).format('YYYY-MM-DD');
+  return toPortIsoString(instant).slice(0, 10);
 }
 
 export function getPortClockTime(instant: Instant): ClockTime {
-  return moment.tz(instant, PORT_TIME_ZONE).format('HH:mm');
+  return toPortIsoString(instant).slice(11, 16);
 }
 
 /** The instant, in milliseconds, at which the port's clocks show `time` on `date`. */
