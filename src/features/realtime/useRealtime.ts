@@ -14,11 +14,6 @@ import { connectionChanged, resourceChanged, selectIsRealtimeConnected } from '.
 const POLL_INTERVAL_MS = 60_000;
 const RETRY_INTERVAL_MS = 15_000;
 
-// Whatever opens the socket (start, foreground, network, sign-in) also refetches every query.
-// If it connects this soon afterwards, only the data that cannot wait is fetched a second time.
-const FAST_CONNECT_LIMIT_MS = 3_000;
-const URGENT_TAGS = ['Boards', 'Notices', 'Tapes'];
-
 function refreshResources(tags: readonly string[]): AppThunk {
   return (dispatch) => {
     // A newer server can name a tag that this build does not have.
@@ -61,14 +56,12 @@ export function useRealtime(): void {
       return;
     }
 
-    const openedAtMs = Date.now();
     return connectRealtime(httpClient.baseUrl, token, {
       onResourceChange: (tag) => dispatch(refreshResources([tag])),
       onConnectionChange(isNowConnected) {
         dispatch(connectionChanged(isNowConnected));
-        if (!isNowConnected) return;
-        const isFastConnect = Date.now() - openedAtMs < FAST_CONNECT_LIMIT_MS;
-        dispatch(refreshResources(isFastConnect ? URGENT_TAGS : addTagTypes));
+        // An event sent between the last fetch and this connect never arrives.
+        if (isNowConnected) dispatch(refreshResources(addTagTypes));
       },
     });
   }, [isActive, isOnline, connectRealtime, httpClient, dispatch]);
