@@ -44,6 +44,8 @@ def build_production_environment(settings: Settings, smtp_port: int) -> dict[str
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "PUBLIC_URL": settings.public_url,
+        "OPERATOR_NAME": settings.operator_name,
+        "OPERATOR_EMAIL": settings.operator_email,
         "SMTP_HOST": LOOPBACK_HOST,
         "SMTP_PORT": str(smtp_port),
         "SMTP_SECURITY": "none",

@@ -17,6 +17,8 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-secret-known-to-every-clone")
     media_directory: Path = SERVER_DIRECTORY / ".media"
     public_url: str = "http://localhost:8000"
+    operator_name: str = "Example Operator LLC"
+    operator_email: str = "privacy@example.com"
     cors_origins: list[str] = ["*"]
     passkey_redirect_uris: list[str] = ["tideflats://passkey", "exp://*", "http://localhost:*"]
     passkey_origins: list[str] = ["http://localhost:*"]

@@ -30,6 +30,15 @@ def test_api_refuses_a_missing_or_placeholder_secret(run_command, secret_key):
     assert result.stderr.startswith("Invalid setting SECRET_KEY: ")
 
 
+def test_api_refuses_to_start_without_an_operator(run_command):
+    result = run_command("api", "--port", "0", OPERATOR_NAME="", OPERATOR_EMAIL="")
+
+    assert result.stderr.splitlines() == [
+        "Invalid setting OPERATOR_NAME: Field required",
+        "Invalid setting OPERATOR_EMAIL: Field required",
+    ]
+
+
 async def test_grant_editor_makes_the_first_editor(run_command, worker):
     run_command("grant-editor", worker.user.email.upper())
 

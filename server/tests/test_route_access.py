@@ -10,7 +10,8 @@ from tideflats.auth.sessions import revoke_all_sessions
 
 # The reviewed rule for what guests may call.
 PUBLIC_ROUTES = re.compile(
-    r"GET /(health|terminals|vessels|vessel-calls|map-features|media|passkeys/ceremonies)(/.*)?"
+    r"GET /(health|operator|terminals|vessels|vessel-calls|map-features|media)(/.*)?"
+    r"|GET /passkeys/ceremonies/.*"
     r"|POST /auth/(passcodes|sessions)"
     r"|POST /passkeys/(sign-in|sessions|ceremonies)(/.*)?"
 )

@@ -30,6 +30,7 @@ from tideflats.editor_overview.router import router as editor_overview_router
 from tideflats.health.router import router as health_router
 from tideflats.media.router import router as media_router
 from tideflats.notices.router import router as notices_router
+from tideflats.operator_contact.router import router as operator_contact_router
 from tideflats.passkeys.router import router as passkeys_router
 from tideflats.push.router import router as push_router
 from tideflats.realtime.server import RealtimeServer
@@ -58,6 +59,7 @@ ROUTERS = (
     health_router,
     media_router,
     notices_router,
+    operator_contact_router,
     passkeys_router,
     push_router,
     reference_data_router,

@@ -18,6 +18,7 @@ export const addTagTypes = [
   "Media",
   "Notices",
   "Tides",
+  "Operator",
   "Passkeys",
   "Push",
   "ReferenceData",
@@ -593,6 +594,10 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["Tides"],
+      }),
+      getOperator: build.query<GetOperatorApiResponse, GetOperatorApiArg>({
+        query: () => ({ url: `/operator` }),
+        providesTags: ["Operator"],
       }),
       listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
         query: () => ({ url: `/passkeys` }),
@@ -1600,6 +1605,9 @@ export type UploadTideTableApiArg = {
   dryRun?: boolean;
   body: Blob;
 };
+export type GetOperatorApiResponse =
+  /** status 200 Successful Response */ Operator;
+export type GetOperatorApiArg = void;
 export type ListPasskeysApiResponse =
   /** status 200 Successful Response */ Passkey[];
 export type ListPasskeysApiArg = void;
@@ -2448,6 +2456,10 @@ export type TideUpload = {
 };
 export type TideTimeZone = "port" | "pacificStandard" | "utc";
 export type TideUnit = "feet" | "meters";
+export type Operator = {
+  name: string;
+  email: string;
+};
 export type Passkey = {
   id: string;
   name: string;
@@ -3020,6 +3032,7 @@ export const {
   useUploadNoticesMutation,
   useGetTideTableQuery,
   useUploadTideTableMutation,
+  useGetOperatorQuery,
   useListPasskeysQuery,
   useFinishPasskeyRegistrationMutation,
   useDeletePasskeyMutation,

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import EmailStr, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -26,6 +26,9 @@ class Settings(DatabaseSettings):
     media_directory: Path
     # Origin of the API and the website as clients see it, such as https://tideflats.example.
     public_url: str = Field(pattern=r"^https?://[^/]+$")
+    # The privacy page names the operator, and gives this address for requests about data.
+    operator_name: str = Field(pattern=r"\S")
+    operator_email: EmailStr
     cors_origins: list[str] = []
     # Shell-style patterns. The passkey page returns only to these URIs.
     passkey_redirect_uris: list[str] = ["tideflats://passkey"]

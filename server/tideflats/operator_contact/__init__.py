@@ -1,0 +1,1 @@
+"""Who runs this deployment, for the privacy page."""
