@@ -117,6 +117,24 @@ describe('rows', () => {
     });
   });
 
+  test('an unknown terminal that fills the notes exactly moves there', () => {
+    const { rows } = previewLines([HEADER, `2026-03-02,Day,X,Pier 99,,8,0,${'a'.repeat(482)}`]);
+
+    expect(rows[0].input.notes).toHaveLength(500);
+  });
+
+  test('an unknown terminal that does not fit in the notes keeps the shift and its note', () => {
+    const notes = 'a'.repeat(483);
+
+    const { rows } = previewLines([HEADER, `2026-03-02,Day,X,Pier 99,,8,0,${notes}`]);
+
+    expect(rows[0]).toMatchObject({
+      status: 'new',
+      input: { terminalId: null, notes },
+      warning: expect.stringMatching(/^“Pier 99” .* left out\.$/),
+    });
+  });
+
   test.each([
     ['2026-03-02,Day,LASH,,,8', 'Line 2 already has a Day shift on Mar 2, 2026.'],
     ['2026-02-30,Day,X,,,8', '“2026-02-30” is not a date. Write it like 3/25/2026.'],

@@ -5,6 +5,8 @@ import {
   createShiftSchema,
   describeDuplicate,
   getShiftKey,
+  MAX_NOTES_LENGTH,
+  quoteValue,
   type ShiftInput,
   type ShiftValues,
 } from 'src/features/timebook/shiftSchema';
@@ -59,6 +61,15 @@ function removeHourUnit(cell: string): string {
   return cell.replace(/ ?(h|hrs?|hours?)\.?$/i, '');
 }
 
+/** Appends `terminalName` to `notes` if the result is within the limit. `notes` is never cut. */
+function moveTerminalToNotes(terminalName: string, notes: string) {
+  const extendedNotes = `${notes}\nTerminal: ${terminalName}`.trim();
+  const cause = `${quoteValue(terminalName)} is not a terminal in the list`;
+  return extendedNotes.length <= MAX_NOTES_LENGTH
+    ? { notes: extendedNotes, warning: `${cause}, so it goes in the notes.` }
+    : { notes, warning: `${cause} and does not fit in the notes, so it is left out.` };
+}
+
 /** Returns a lookup by `toMatchKey`. An exact name has priority, then a later entry. */
 function createNameLookup(entries: [name: string, id: string][]) {
   const idsByName = new Map(entries);
@@ -90,7 +101,10 @@ function createCellNormalizer(tables: PayTables, dateOrder: DateOrder) {
   return function normalizeCells(cells: ShiftValues) {
     const terminalName = removeMissingValue(cells.terminalId);
     const terminalId = terminalName && findTerminalId(terminalName);
-    const isTerminalUnknown = terminalId === undefined;
+    const { notes, warning } =
+      terminalId === undefined
+        ? moveTerminalToNotes(terminalName, cells.notes)
+        : { notes: cells.notes, warning: null };
     const values: ShiftValues = {
       date: parseCsvDate(cells.date, dateOrder) ?? cells.date,
       shiftType: findShiftType(cells.shiftType) ?? cells.shiftType,
@@ -100,11 +114,8 @@ function createCellNormalizer(tables: PayTables, dateOrder: DateOrder) {
       hours: removeHourUnit(cells.hours),
       otHours: removeHourUnit(removeMissingValue(cells.otHours)),
       baseRate: removeMissingValue(cells.baseRate),
-      notes: isTerminalUnknown ? `${cells.notes}\nTerminal: ${terminalName}` : cells.notes,
+      notes,
     };
-    const warning = isTerminalUnknown
-      ? `“${terminalName}” is not a terminal in the list, so it goes in the notes.`
-      : null;
     return { values, warning };
   };
 }

@@ -8,9 +8,9 @@ import { addDays, formatDateWithYear, isPlainDate, type PlainDate } from 'src/ut
 
 export const MAX_HOURS = 12;
 export const MAX_OT_HOURS = 8;
-export const MIN_SHIFT_DATE = '1950-01-01';
+const MIN_SHIFT_DATE = '1950-01-01';
 const MAX_VESSEL_NAME_LENGTH = 100;
-const MAX_NOTES_LENGTH = 500;
+export const MAX_NOTES_LENGTH = 500;
 const MAX_QUOTED_LENGTH = 40;
 const MIN_BASE_RATE_CENTS = 100;
 const MAX_BASE_RATE_CENTS = 50_000;
@@ -47,7 +47,7 @@ export function describeDuplicate({ date, shiftType }: Pick<Shift, 'date' | 'shi
 }
 
 /** A value for an error message. A cell of a file can be of any length. */
-function quoteValue(value: unknown): string {
+export function quoteValue(value: unknown): string {
   const text = String(value);
   return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 }
