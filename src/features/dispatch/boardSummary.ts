@@ -1,5 +1,6 @@
 import type { Board, Job } from 'src/api/generated';
 import { groupBy, sumBy } from 'src/utils/collections';
+import { normalizeShipName } from 'src/utils/shipName';
 
 export interface BoardTotals {
   headcount: number;
@@ -10,9 +11,10 @@ export interface BoardTotals {
 
 export function calculateBoardTotals({ jobs, earlyHeadcount }: Board): BoardTotals {
   const headcount = sumBy(jobs, (job) => job.headcount);
+  const vesselNames = jobs.flatMap((job) => job.vesselName ?? []);
   return {
     headcount,
-    shipCount: new Set(jobs.flatMap((job) => job.vesselName?.toLowerCase() ?? [])).size,
+    shipCount: new Set(vesselNames.map(normalizeShipName)).size,
     changeSinceEarly: earlyHeadcount === null ? null : headcount - earlyHeadcount,
   };
 }

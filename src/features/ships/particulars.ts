@@ -1,5 +1,5 @@
 import type { VesselProfile } from 'src/api/generated';
-import { formatInteger, normalizeSearchText } from 'src/utils/text';
+import { formatInteger } from 'src/utils/text';
 
 const FEET_PER_METER = 3.28084;
 
@@ -26,11 +26,4 @@ export function listParticulars(profile: VesselProfile): { label: string; value:
   return Object.entries(values).flatMap(([label, value]) =>
     value === null ? [] : [{ label, value: String(value) }],
   );
-}
-
-/** The key by which a name typed in the timebook matches a ship, as the server matches names. */
-export function normalizeShipName(name: string): string {
-  return normalizeSearchText(name)
-    .replace(/^m[/.]?v(\.\s*|\s+)/, '')
-    .replace(/[^\p{L}\p{N}]/gu, '');
 }

@@ -36,13 +36,21 @@ test('a job that was worked only a year earlier is listed last', () => {
   ]);
 });
 
-test('ship names that differ in letter case are one group', () => {
+test.each(['EVER LUCID', 'M/V Ever-Lucid'])('%s and Ever Lucid are one group', (vesselName) => {
   const { groups } = compareOctober(
-    [{ vesselName: 'Ever Lucid' }, { date: '2026-10-13', vesselName: 'EVER LUCID' }],
+    [{ vesselName: 'Ever Lucid' }, { date: '2026-10-13', vesselName }],
     { dimension: 'ship', metric: 'pay' },
   );
 
   expect(groups).toMatchObject([{ label: 'Ever Lucid', value: 80_000 }]);
+});
+
+test('a ship name without letters or digits counts as no ship', () => {
+  const { groups } = compareOctober([{ vesselName: '-' }, { date: '2026-10-13' }], {
+    dimension: 'ship',
+  });
+
+  expect(groups).toMatchObject([{ label: 'No ship', value: 960 }]);
 });
 
 test('there is no change percent from zero', () => {

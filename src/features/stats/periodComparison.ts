@@ -3,6 +3,7 @@ import { getJobTitle, type PayTables } from 'src/features/pay/payTables';
 import type { Shift } from 'src/features/records/types';
 import { filterByDateRange, type PricedShift, sumShifts } from 'src/features/timebook/pricedShifts';
 import { groupBy } from 'src/utils/collections';
+import { normalizeShipName } from 'src/utils/shipName';
 
 import { getEarlierRange } from './statsPeriods';
 
@@ -34,6 +35,11 @@ interface Grouping {
   getLabel: (shift: Shift, tables: PayTables) => string;
 }
 
+/** Empty without a ship, and for a name such as "-". */
+function getShipKey({ vesselName }: Shift): string {
+  return vesselName ? normalizeShipName(vesselName) : '';
+}
+
 const GROUPINGS: Record<StatsDimension, Grouping> = {
   job: {
     getKey: (shift) => shift.jobCode,
@@ -45,12 +51,12 @@ const GROUPINGS: Record<StatsDimension, Grouping> = {
       terminalId ? (tables.terminalsById.get(terminalId)?.name ?? terminalId) : 'No terminal',
   },
   ship: {
-    getKey: (shift) => shift.vesselName?.toLowerCase() ?? '',
-    getLabel: (shift) => shift.vesselName ?? 'No ship',
+    getKey: getShipKey,
+    getLabel: (shift) => (shift.vesselName && getShipKey(shift) ? shift.vesselName : 'No ship'),
   },
 };
 
-export function sumMetric(pricedShifts: readonly PricedShift[], metric: StatsMetric): number {
+function sumMetric(pricedShifts: readonly PricedShift[], metric: StatsMetric): number {
   const totals = sumShifts(pricedShifts);
   return metric === 'hours' ? totals.minutes + totals.otMinutes : totals.grossCents;
 }

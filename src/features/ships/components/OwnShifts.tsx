@@ -7,15 +7,13 @@ import { Section } from 'src/components/SectionHeader';
 import { Text } from 'src/components/Text';
 import { getJobTitle } from 'src/features/pay/payTables';
 import { selectPayTables } from 'src/features/referenceData/referenceDataSelectors';
+import { formatPayAmount, formatWorkload } from 'src/features/timebook/formatTotals';
 import { sumShifts } from 'src/features/timebook/pricedShifts';
 import { usePricedShifts } from 'src/features/timebook/usePricedShifts';
 import { useAppSelector } from 'src/hooks/redux';
-import { formatHoursWithUnit } from 'src/utils/hours';
-import { formatMoney } from 'src/utils/money';
 import { formatDateWithYear } from 'src/utils/plainDate';
-import { formatCount, joinDetails } from 'src/utils/text';
-
-import { normalizeShipName } from '../particulars';
+import { normalizeShipName } from 'src/utils/shipName';
+import { joinDetails } from 'src/utils/text';
 
 const LISTED_SHIFT_COUNT = 5;
 
@@ -41,14 +39,8 @@ export function OwnShifts({ vesselName }: { vesselName: string }): ReactNode {
     );
   }
 
-  const { minutes, otMinutes } = sumShifts(shifts);
-  const detail = joinDetails(
-    formatCount(shifts.length, 'shift'),
-    formatHoursWithUnit(minutes + otMinutes),
-  );
-
   return (
-    <Section title="Your shifts" detail={detail}>
+    <Section title="Your shifts" detail={formatWorkload(sumShifts(shifts))}>
       <CardList>
         {shifts.slice(0, LISTED_SHIFT_COUNT).map(({ shift, pay }) => (
           <ListRow
@@ -57,7 +49,7 @@ export function OwnShifts({ vesselName }: { vesselName: string }): ReactNode {
             subtitle={joinDetails(formatDateWithYear(shift.date), shift.shiftType, shift.notes)}
             trailing={
               <Text variant="bodyStrong" isTabular>
-                {pay ? formatMoney(pay.grossCents) : 'No rate'}
+                {formatPayAmount(pay?.grossCents)}
               </Text>
             }
             onPress={() => navigation.navigate('ShiftForm', { shiftId: shift.id })}
