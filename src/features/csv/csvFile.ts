@@ -1,6 +1,6 @@
 import { UserFacingError } from 'src/services/apiError';
 
-export const MAX_CSV_BYTES = 10 * 1024 * 1024;
+const MAX_CSV_BYTES = 10 * 1024 * 1024;
 
 /** A file that is refused as a whole. */
 export class CsvFileError extends UserFacingError {}

@@ -6,7 +6,7 @@ import { formatInteger } from 'src/utils/text';
 import { CsvFileError } from './csvFile';
 import { unescapeFormula } from './formulaEscape';
 
-export const MAX_CSV_ROWS = 50_000;
+const MAX_CSV_ROWS = 50_000;
 
 /** Empty rows included, so that a double-spaced file of `MAX_CSV_ROWS` fits. */
 const MAX_RECORD_COUNT = 3 * MAX_CSV_ROWS;

@@ -1,10 +1,9 @@
 import type { PayTables } from 'src/features/pay/payTables';
-import { hasSameDetails } from 'src/features/records/duplicates';
+import { getShiftKey, hasSameDetails } from 'src/features/records/duplicates';
 import { type Shift, SHIFT_TYPES } from 'src/features/records/types';
 import {
   createShiftSchema,
   describeDuplicate,
-  getShiftKey,
   MAX_NOTES_LENGTH,
   quoteValue,
   type ShiftInput,

@@ -2,9 +2,14 @@ import { groupBy } from 'src/utils/collections';
 
 import type { RecordContent, Shift } from './types';
 
+/** A timebook holds one shift for each key. It is stored, as the record's `natural_key`. */
+export function getShiftKey({ date, shiftType }: Pick<Shift, 'date' | 'shiftType'>): string {
+  return `${date} ${shiftType}`;
+}
+
 /** Two live records with the same natural key are duplicates. */
 export function getNaturalKey(content: RecordContent): string {
-  return 'payday' in content ? content.payday : `${content.date} ${content.shiftType}`;
+  return 'payday' in content ? content.payday : getShiftKey(content);
 }
 
 export function hasSameDetails<Content extends RecordContent>(

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { parseMoney } from 'src/features/pay/moneyInput';
 import type { PayTables } from 'src/features/pay/payTables';
+import { getShiftKey } from 'src/features/records/duplicates';
 import { type Shift, SHIFT_TYPES, type ShiftType } from 'src/features/records/types';
 import { MINUTES_PER_HOUR, parseHours } from 'src/utils/hours';
 import { addDays, formatDateWithYear, isPlainDate, type PlainDate } from 'src/utils/plainDate';
@@ -35,11 +36,6 @@ export type ShiftFormValues = ShiftValues & { shiftType: ShiftType };
 
 export function getMaxShiftDate(today: PlainDate): PlainDate {
   return addDays(today, 1);
-}
-
-/** A timebook holds one shift for each key. */
-export function getShiftKey({ date, shiftType }: Pick<Shift, 'date' | 'shiftType'>): string {
-  return `${date} ${shiftType}`;
 }
 
 export function describeDuplicate({ date, shiftType }: Pick<Shift, 'date' | 'shiftType'>): string {

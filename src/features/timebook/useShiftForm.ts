@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { calculatePayBreakdown, type PayBreakdown } from 'src/features/pay/payBreakdown';
 import { getStandardHours } from 'src/features/pay/payTables';
 import { selectIsHolidayPayEnabled, selectProfile } from 'src/features/profile/profileState';
+import { getShiftKey } from 'src/features/records/duplicates';
 import { selectShifts } from 'src/features/records/recordsSlice';
 import type { Shift } from 'src/features/records/types';
 import { selectPayTables } from 'src/features/referenceData/referenceDataSelectors';
@@ -22,7 +23,6 @@ import {
 } from './shiftDefaults';
 import {
   createShiftSchema,
-  getShiftKey,
   payFieldsSchema,
   type ShiftFormValues,
   type ShiftInput,

@@ -5,6 +5,7 @@ import { Field } from 'src/components/Field';
 import { SegmentedControl } from 'src/components/SegmentedControl';
 import { SwitchRow } from 'src/components/SwitchRow';
 import { TextField } from 'src/components/TextField';
+import { SHIFT_TYPES } from 'src/features/records/types';
 
 import { WORK_NUMBER_MAX_LENGTH } from '../workNumber';
 
@@ -18,7 +19,7 @@ const CLASS_SEGMENTS = (['A', 'B', 'C', 'Casual'] as const).map((value) => ({
   value,
   label: value,
 }));
-const SHIFT_SEGMENTS = (['Day', 'Night', 'Hoot'] as const).map((value) => ({
+const SHIFT_SEGMENTS = SHIFT_TYPES.map((value) => ({
   value,
   label: value,
 }));
