@@ -67,3 +67,7 @@ export async function pickJob(title: string) {
   await pressControl(/^Job:/);
   await pressControl(new RegExp(title), 'radio');
 }
+
+export function findShiftRow(name: RegExp) {
+  return screen.findByRole('button', { name });
+}
