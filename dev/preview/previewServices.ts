@@ -9,14 +9,14 @@ import { API_PORT, API_URL_STORAGE_KEY } from '../ports';
 import { browserFileExchange } from './browserFileExchange';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
 import { browserPhotoPicker } from './browserPhotoPicker';
-import { preserveCoveredScreenLayout } from './coveredScreens';
 import { CoastlineMapView } from './map/CoastlineMapView';
 import { PagedImageViewer } from './PagedImageViewer';
 import { createPopupAuthBrowser } from './popupAuthBrowser';
+import { addPreviewStyles } from './previewStyles';
 
 /** The app's services, with stand-ins for the ones that cannot run in a browser. */
 export function createPreviewServices(): Services {
-  preserveCoveredScreenLayout();
+  addPreviewStyles();
   const apiUrl =
     localStorage.getItem(API_URL_STORAGE_KEY) ?? `http://${location.hostname}:${API_PORT}`;
   const services = createPortableServices(apiUrl);

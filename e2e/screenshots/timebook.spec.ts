@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import builtInTables from 'src/api/builtInTables.generated.json' with { type: 'json' };
-import type { ReferenceData } from 'src/api/generated';
-import { createTimebookCsv } from 'src/features/csv/exportCsv';
-import { createPayTables } from 'src/features/pay/payTables';
-
 import { generateShifts } from '../../dev/sampleShifts';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { pickCsvFile, setEntitlement } from '../support/timebook';
+import { createCsv, pickCsvFile, setEntitlement } from '../support/timebook';
 
 const TODAY = '2026-11-19';
 
@@ -23,8 +18,7 @@ const MIXED_CSV = `Date,Shift,Job,Terminal,Ship,Hours,OT,Notes,Gang
 3/3/21,Day,REACH,TOTE,,8,0,,1`;
 
 function createSampleCsv(shiftCount: number): string {
-  const shifts = generateShifts(shiftCount, '2026-11-18', SHIFT_FREQUENCIES);
-  return createTimebookCsv(shifts, createPayTables(builtInTables as ReferenceData));
+  return createCsv(generateShifts(shiftCount, '2026-11-18', SHIFT_FREQUENCIES));
 }
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {

@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { EntitlementStatus } from 'src/api/generated';
+import builtInTables from 'src/api/builtInTables.generated.json' with { type: 'json' };
+import type { EntitlementStatus, ReferenceData } from 'src/api/generated';
+import { createTimebookCsv } from 'src/features/csv/exportCsv';
+import { createPayTables } from 'src/features/pay/payTables';
+import type { Shift } from 'src/features/records/types';
 
 import type { TestServer } from '../../dev/testing/testServer';
 
@@ -10,6 +14,10 @@ export async function setEntitlement(
   status: EntitlementStatus,
 ): Promise<void> {
   await server.sendRequest('PUT', '/dev/entitlement', { token, body: { status } });
+}
+
+export function createCsv(shifts: Shift[]): string {
+  return createTimebookCsv(shifts, createPayTables(builtInTables as ReferenceData));
 }
 
 /** Picks a file with `text` on the Import and export screen. */

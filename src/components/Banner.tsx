@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from 'src/theme/theme';
 import { colorNamesByTone, radius, spacing, type Tone } from 'src/theme/tokens';
 
 import { Icon, type IconComponent } from './Icon';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,18 +14,24 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconComponent;
   action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ message, tone = 'warning', icon, action }: BannerProps): ReactNode {
+export function Banner({ message, tone = 'warning', icon, action, style }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = colorNamesByTone[tone];
 
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
-      {icon && <Icon icon={icon} size={16} color={foreground} />}
-      <Text variant="label" color={foreground} style={styles.message}>
-        {message}
-      </Text>
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
+      <Row gap="sm" style={styles.content}>
+        {icon && <Icon icon={icon} size={16} color={foreground} />}
+        <Text variant="label" color={foreground} style={styles.message}>
+          {message}
+        </Text>
+      </Row>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <Text variant="label" color={foreground}>
@@ -39,11 +46,15 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },
+  // An action that needs more than the rest of the width moves under the message.
+  content: { flexBasis: '65%', flexGrow: 1 },
   message: { flex: 1, paddingVertical: spacing.md },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

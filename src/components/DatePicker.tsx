@@ -9,6 +9,7 @@ import { createStylesHook } from 'src/theme/theme';
 import {
   addDays,
   formatDate,
+  formatMonthDay,
   formatRelativeDate,
   formatWeekdayDay,
   type PlainDate,
@@ -89,10 +90,17 @@ export function DateField({
   );
 }
 
+/** "Tue 12" within a week of today. Further off, the month says more than the weekday. */
+function formatStepperDate(date: PlainDate, today: PlainDate): string {
+  const isNear = date > addDays(today, -7) && date < addDays(today, 7);
+  return isNear ? formatWeekdayDay(date) : formatMonthDay(date);
+}
+
 /** Steps one day at a time. Pressing the date opens a calendar. */
 export function DateStepper(props: DateChoiceProps<PlainDate>): ReactNode {
   const { value, onChange, maxDate } = props;
   const styles = useStyles();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -109,7 +117,7 @@ export function DateStepper(props: DateChoiceProps<PlainDate>): ReactNode {
         style={styles.date}
       >
         <Text variant="bodyStrong" maxFontSizeMultiplier={1.3} isTabular>
-          {formatWeekdayDay(value)}
+          {formatStepperDate(value, today)}
         </Text>
       </Touchable>
       <IconButton

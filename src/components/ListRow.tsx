@@ -38,7 +38,7 @@ export function ListRow({
       {leading}
       <Column fill>
         <Row wrap style={styles.titleRow}>
-          <Text variant="row" color={titleColor} numberOfLines={2} style={styles.title}>
+          <Text variant="row" color={titleColor} numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           {titleBadge}

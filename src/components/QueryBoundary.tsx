@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { QueryState } from 'src/api/queryState';
 import { getErrorMessage, isUnreachableError } from 'src/services/apiError';
@@ -40,10 +41,11 @@ interface StaleBannerProps {
   query: QueryState<unknown>;
   /** What the screen shows, in the worker's words: "Board", "Spins". */
   subject: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Gives the "as of" time of data whose last refresh failed. Renders nothing otherwise. */
-export function StaleBanner({ query, subject }: StaleBannerProps): ReactNode {
+export function StaleBanner({ query, subject, style }: StaleBannerProps): ReactNode {
   const { currentData, error, fulfilledTimeStamp, refetch } = query;
   if (currentData === undefined || error === undefined || fulfilledTimeStamp === undefined) {
     return null;
@@ -56,6 +58,7 @@ export function StaleBanner({ query, subject }: StaleBannerProps): ReactNode {
       icon={isUnreachable ? WifiOff : CircleAlert}
       message={`${cause} ${subject} as of ${formatPortDateTime(fulfilledTimeStamp)}`}
       action={{ label: 'Retry', onPress: refetch }}
+      style={style}
     />
   );
 }

@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps extends TextInputProps {
-  /** Also the field's label for screen readers. */
+  /** Also the field's label for screen readers, unless `aria-label` is set. */
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;

@@ -37,13 +37,15 @@ export function Section({
 
 function Heading({ title, detail, dotColor }: SectionHeaderProps): ReactNode {
   return (
-    <Row gap="sm" style={styles.heading}>
-      {dotColor ? <ColorDot color={dotColor} size={9} /> : null}
-      <Text role="heading" variant="bodyStrong" style={styles.title}>
-        {title}
-      </Text>
+    <Row wrap justify="space-between" style={styles.heading}>
+      <Row gap="sm" style={styles.shrinkable}>
+        {dotColor ? <ColorDot color={dotColor} size={9} /> : null}
+        <Text role="heading" variant="bodyStrong" style={[styles.title, styles.shrinkable]}>
+          {title}
+        </Text>
+      </Row>
       {detail ? (
-        <Text variant="caption" color="textMuted" align="right" isTabular style={styles.detail}>
+        <Text variant="caption" color="textMuted" isTabular style={styles.shrinkable}>
           {detail}
         </Text>
       ) : null}
@@ -54,7 +56,7 @@ function Heading({ title, detail, dotColor }: SectionHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   listSpacing: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   sectionSpacing: { paddingTop: spacing.xs },
-  heading: { paddingHorizontal: 2 },
-  title: { flexGrow: 1, flexShrink: 1, fontWeight: '700' },
-  detail: { flexShrink: 1 },
+  heading: { columnGap: spacing.sm, paddingHorizontal: 2 },
+  title: { fontWeight: '700' },
+  shrinkable: { flexShrink: 1 },
 });

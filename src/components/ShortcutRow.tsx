@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
+
 import { Button, type ButtonProps } from './Button';
 import { Row } from './Stack';
 
@@ -10,6 +12,8 @@ interface ShortcutRowProps {
 
 /** A tab's links to its secondary screens. They wrap instead of clipping at large text sizes. */
 export function ShortcutRow({ shortcuts }: ShortcutRowProps): ReactNode {
+  const hasIcons = !useIsNarrow();
+
   return (
     <Row gap="sm" wrap>
       {shortcuts.map((shortcut) => (
@@ -19,6 +23,7 @@ export function ShortcutRow({ shortcuts }: ShortcutRowProps): ReactNode {
           isCompact
           style={styles.shortcut}
           {...shortcut}
+          icon={hasIcons ? shortcut.icon : undefined}
         />
       ))}
     </Row>

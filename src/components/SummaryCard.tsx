@@ -85,7 +85,7 @@ export function SummaryBar({ items }: { items: SummaryBarItem[] }): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors, spacing }) => ({
-  labelRow: { minHeight: 22, columnGap: spacing.sm },
+  labelRow: { minHeight: 22, columnGap: spacing.sm, rowGap: spacing.xs, marginBottom: 2 },
   label: { flexShrink: 1 },
   item: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   dividedItem: { borderLeftWidth: 1, borderLeftColor: colors.border },

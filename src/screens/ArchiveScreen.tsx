@@ -43,7 +43,8 @@ export function ArchiveScreen({ route }: RootScreenProps<'Archive'>): ReactNode 
     <Screen title="Archive">
       <Column gap="md" style={styles.controls}>
         <SearchField
-          placeholder="Ship, job or words on a tape"
+          aria-label="Ship, job or words on a tape"
+          placeholder="Ship, job or words"
           maxLength={100}
           value={text}
           onChangeText={setText}

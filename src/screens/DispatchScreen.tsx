@@ -5,6 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from 'src/components/Banner';
 import { EmptyState } from 'src/components/EmptyState';
@@ -16,7 +17,14 @@ import { CountdownCard } from 'src/features/dispatch/components/CountdownCard';
 import { SessionDateControls } from 'src/features/dispatch/components/SessionDateControls';
 import { useDispatchBoard } from 'src/features/dispatch/useDispatchBoard';
 import { useToday } from 'src/hooks/useNow';
-import { formatLongDate } from 'src/utils/plainDate';
+import { spacing } from 'src/theme/tokens';
+import { formatLongDate, type PlainDate } from 'src/utils/plainDate';
+
+function describeMissingBoard(date: PlainDate, today: PlainDate): string {
+  return date < today
+    ? `Nothing was posted for ${formatLongDate(date)}. Try another day or session.`
+    : `Nothing is posted for ${formatLongDate(date)}. A new board shows up here by itself.`;
+}
 
 export function DispatchScreen(): ReactNode {
   const navigation = useNavigation();
@@ -27,7 +35,6 @@ export function DispatchScreen(): ReactNode {
 
   const header = (
     <Column gap="md">
-      <StaleBanner query={query} subject="Board" />
       <SessionDateControls
         session={session}
         date={date}
@@ -63,7 +70,7 @@ export function DispatchScreen(): ReactNode {
               message={
                 loadedBoard
                   ? 'The board was posted with no jobs. Try the other session.'
-                  : `Nothing is posted for ${formatLongDate(date)}. A new board shows up here by itself.`
+                  : describeMissingBoard(date, today)
               }
             />
           )
@@ -72,5 +79,15 @@ export function DispatchScreen(): ReactNode {
     </Column>
   );
 
-  return <BoardList board={board} header={header} onRefresh={query.refetch} />;
+  return (
+    <>
+      {/* Outside the list, so that a worker who has scrolled down still sees the board's age. */}
+      <StaleBanner query={query} subject="Board" style={styles.staleBanner} />
+      <BoardList board={board} header={header} onRefresh={query.refetch} />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  staleBanner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+});

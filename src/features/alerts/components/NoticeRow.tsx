@@ -38,12 +38,10 @@ export function NoticeRow({ notice, isUnread, nowMs }: NoticeRowProps): ReactNod
     >
       <NoticeKindTile kind={notice.kind} isExpired={isExpired} />
       <Column fill gap="xs">
-        <Row gap="sm" align="flex-start">
-          <Column fill>
-            <Text variant="row" color={color} numberOfLines={3}>
-              {notice.title}
-            </Text>
-          </Column>
+        <Row gap="xs" wrap justify="space-between" align="flex-start">
+          <Text variant="row" color={color} numberOfLines={3} style={styles.title}>
+            {notice.title}
+          </Text>
           {isUnread && <Pill tone="accent" label="New" />}
           {isExpired && <Pill label="Expired" />}
         </Row>
@@ -82,5 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  title: { flexShrink: 1 },
   validity: { gap: 6, paddingTop: 2 },
 });

@@ -9,6 +9,7 @@ import { Column, Row } from 'src/components/Stack';
 import { Text } from 'src/components/Text';
 import { showToast } from 'src/components/Toast';
 import { Touchable } from 'src/components/Touchable';
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
 import { createStylesHook } from 'src/theme/theme';
 
 import { createMailUrl, createPhoneUrl } from '../contactLinks';
@@ -17,17 +18,19 @@ export function ContactRow({ contact }: { contact: Contact }): ReactNode {
   const styles = useStyles();
   const { name, role, phone, email } = contact;
   const title = name ?? role;
+  const isNarrow = useIsNarrow();
+  const addresses = [phone, email].filter(Boolean).map((address) => (
+    <Text key={address} variant="caption" color="textMuted" selectable>
+      {address}
+    </Text>
+  ));
 
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row wrap style={styles.row}>
       <Column fill>
         <Text variant="row">{title}</Text>
         {name !== null && <Text variant="label">{role}</Text>}
-        {[phone, email].filter(Boolean).map((address) => (
-          <Text key={address} variant="caption" color="textMuted" selectable>
-            {address}
-          </Text>
-        ))}
+        {!isNarrow && addresses}
       </Column>
       {email !== null && (
         <LinkButton
@@ -45,6 +48,7 @@ export function ContactRow({ contact }: { contact: Contact }): ReactNode {
           failureMessage={`The call did not start. The number is ${phone}`}
         />
       )}
+      {isNarrow && <Column style={styles.fullWidth}>{addresses}</Column>}
     </Row>
   );
 }
@@ -69,7 +73,8 @@ function LinkButton({ icon, label, url, failureMessage }: LinkButtonProps): Reac
 }
 
 const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { columnGap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  fullWidth: { width: '100%' },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

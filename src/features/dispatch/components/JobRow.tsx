@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { api, type Board, type Job } from 'src/api/generated';
 import { Icon } from 'src/components/Icon';
@@ -11,6 +11,7 @@ import { Text } from 'src/components/Text';
 import { Tile } from 'src/components/Tile';
 import { cacheResponse } from 'src/features/responseCache/responseCache';
 import { useAppDispatch } from 'src/hooks/redux';
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
 import { formatWholeDollars } from 'src/utils/money';
 import { formatClockTime } from 'src/utils/portTime';
 import { formatShipName } from 'src/utils/shipName';
@@ -35,6 +36,19 @@ export function JobRow({ board, job }: { board: Board; job: Job }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { pay, shift } = useJobPay(board, job);
+
+  // On a narrow screen the pay joins the title, so that the ship's name has the row's width.
+  const isNarrow = useIsNarrow();
+  const payText = (
+    <Text
+      variant={pay ? 'row' : 'caption'}
+      color={pay ? 'text' : 'textMuted'}
+      isTabular
+      style={styles.pay}
+    >
+      {pay ? formatWholeDollars(pay.grossCents) : 'No rate'}
+    </Text>
+  );
 
   function openJob(): void {
     // Job detail reads the board by id; this makes it open at once, offline too.
@@ -61,14 +75,12 @@ export function JobRow({ board, job }: { board: Board; job: Job }): ReactNode {
           ) : null}
           {shift.shiftType === 'Hoot' && <Pill label="Hoot" tone="accent" />}
           <JobChangePill job={job} />
+          {isNarrow && payText}
         </>
       }
       subtitle={describeJob(job)}
-      trailing={
-        <Text variant={pay ? 'row' : 'caption'} color={pay ? 'text' : 'textMuted'} isTabular>
-          {pay ? formatWholeDollars(pay.grossCents) : 'No rate'}
-        </Text>
-      }
+      trailing={!isNarrow && payText}
+      hasChevron={!isNarrow}
       onPress={openJob}
     />
   );
@@ -80,7 +92,7 @@ export function RemovedJobRow({ job }: { job: Job }): ReactNode {
     <ListRow
       leading={
         <Tile>
-          <Text variant="row" color="textMuted" style={{ textDecorationLine: 'line-through' }}>
+          <Text variant="row" color="textMuted" style={styles.removedHeadcount}>
             {job.headcount}
           </Text>
         </Tile>
@@ -92,3 +104,8 @@ export function RemovedJobRow({ job }: { job: Job }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pay: { marginLeft: 'auto' },
+  removedHeadcount: { textDecorationLine: 'line-through' },
+});

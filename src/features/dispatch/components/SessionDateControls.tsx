@@ -7,12 +7,14 @@ import type { DispatchSession } from 'src/api/generated';
 import { DateStepper } from 'src/components/DatePicker';
 import { type Segment, SegmentedControl } from 'src/components/SegmentedControl';
 import { Row } from 'src/components/Stack';
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
 import type { PlainDate } from 'src/utils/plainDate';
 
 const SESSION_SEGMENTS: Segment<DispatchSession>[] = [
   { value: 'Day', label: 'Day', icon: Sun },
   { value: 'Night', label: 'Night', icon: Moon },
 ];
+const TEXT_SEGMENTS = SESSION_SEGMENTS.map(({ value, label }) => ({ value, label }));
 
 interface SessionDateControlsProps {
   session: DispatchSession;
@@ -29,12 +31,14 @@ export function SessionDateControls({
   onChangeSession,
   onChangeDate,
 }: SessionDateControlsProps): ReactNode {
+  const isNarrow = useIsNarrow();
+
   return (
     <Row gap="sm" wrap>
       <View style={styles.sessions}>
         <SegmentedControl
           label="Session"
-          segments={SESSION_SEGMENTS}
+          segments={isNarrow ? TEXT_SEGMENTS : SESSION_SEGMENTS}
           value={session}
           onChange={onChangeSession}
         />

@@ -7,6 +7,7 @@ import { ListRow } from 'src/components/ListRow';
 import { IconTile } from 'src/components/Tile';
 import { selectEmail } from 'src/features/auth/authSlice';
 import { useAppSelector } from 'src/hooks/redux';
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
 import { joinDetails } from 'src/utils/text';
 
 import { selectProfile } from '../profileState';
@@ -18,18 +19,20 @@ export function AccountRow(): ReactNode {
   const email = useAppSelector(selectEmail);
   const { workerClass, workNumber, isEditor } = useAppSelector(selectProfile) ?? {};
   const classLabel = workerClass && formatWorkerClass(workerClass);
+  // An address cannot wrap at a space, so on a narrow screen it takes the tile's room.
+  const tile = !useIsNarrow() && <IconTile icon={UserRound} />;
 
   return (
     <CardList>
       {email ? (
         <ListRow
-          leading={<IconTile icon={UserRound} />}
+          leading={tile}
           title={joinDetails(classLabel, workNumber, isEditor && 'Editor') || 'Signed in'}
           subtitle={email}
         />
       ) : (
         <ListRow
-          leading={<IconTile icon={UserRound} />}
+          leading={tile}
           title="Sign in"
           subtitle="For boards, spins and your timebook"
           onPress={() => navigation.navigate('SignIn')}

@@ -30,7 +30,11 @@ export function LiftListPane(): ReactNode {
 
   return (
     <Lookup
-      inputProps={{ placeholder: 'Number or last name', maxLength: 100 }}
+      inputProps={{
+        'aria-label': 'Number or last name',
+        placeholder: 'Name or number',
+        maxLength: 100,
+      }}
       introduction={{
         icon: ListChecks,
         title: 'Check the lift list',

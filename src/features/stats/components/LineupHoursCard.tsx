@@ -95,9 +95,12 @@ export function LineupHoursCard(): ReactNode {
       }
     >
       <QualifyingBar hours={minutes / MINUTES_PER_HOUR} />
-      {openTargets.map((target) => (
-        <TargetLine key={target.hours} {...target} />
-      ))}
+      {minutes > 0 && openTargets.map((target) => <TargetLine key={target.hours} {...target} />)}
+      {minutes === 0 && (
+        <Text variant="caption" color="textMuted">
+          Every hour you log this year counts toward 800 and 1,300.
+        </Text>
+      )}
       {isShortOfPace && (
         <Text variant="caption" color="textMuted">
           At this pace you end the year near {projectedHours} hours.

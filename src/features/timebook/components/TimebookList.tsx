@@ -87,7 +87,8 @@ export function TimebookList(): ReactNode {
       <Row gap="xs">
         <Column fill>
           <SearchField
-            placeholder="Search by job, ship or note"
+            aria-label="Search by job, ship or note"
+            placeholder="Job, ship or note"
             value={searchText}
             onChangeText={setSearchText}
             onFocus={() => setIsSearchFocused(true)}
