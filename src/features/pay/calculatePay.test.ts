@@ -67,9 +67,22 @@ test('the breakdown lists base, overtime and skill differential', () => {
 
   expect(calculatePayBreakdown(tables, shift, true).lines).toEqual([
     { label: 'Base', detail: '8 h × $58.85', amountCents: 47_080 },
-    { label: 'Overtime', detail: '2 h × $88.28', amountCents: 17_655 },
-    { label: 'Skill differential', detail: '8 h × $5.80 + 2 h × $8.70', amountCents: 6380 },
+    { label: 'Overtime', detail: '2 h × $58.85 × 1.5', amountCents: 17_655 },
+    { label: 'Skill differential', detail: '8 h × $5.80 + 2 h × $5.80 × 1.5', amountCents: 6380 },
   ]);
+});
+
+test.each([
+  ['a weekday Night', { shiftType: 'Night' }, '8 h × $78.47 × 1.125', 70_623],
+  ['a Saturday', { date: '2026-10-17' }, '8 h × $88.28', 70_624],
+])('the overtime line of %s multiplies to its amount', (_name, fields, detail, amountCents) => {
+  const shift = createShift({ ...fields, jobCode: 'LASH', otMinutes: 480 });
+
+  expect(calculatePayBreakdown(tables, shift, true).lines[1]).toEqual({
+    label: 'Overtime',
+    detail,
+    amountCents,
+  });
 });
 
 test('the lines of any shift add up to its gross', () => {

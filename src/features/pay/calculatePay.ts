@@ -5,7 +5,7 @@ import { getWeekday, type PlainDate } from 'src/utils/plainDate';
 
 import type { PayTables } from './payTables';
 
-const ONE_IN_MILLIONTHS = 1_000_000;
+export const ONE_IN_MILLIONTHS = 1_000_000;
 
 export interface PayInput {
   date: PlainDate;

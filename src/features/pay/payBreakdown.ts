@@ -6,6 +6,7 @@ import {
   applyFactor,
   calculateAmountCents,
   calculatePay,
+  ONE_IN_MILLIONTHS,
   type Pay,
   type PayInput,
 } from './calculatePay';
@@ -25,6 +26,16 @@ export interface PayBreakdown extends Pay {
 
 export function formatPayTerm(minutes: number, rateCents: number): string {
   return `${formatHoursWithUnit(minutes)} × ${formatMoney(rateCents)}`;
+}
+
+/** "2 h × $58.85 × 1.5". An overtime rate rounded to $88.28 would not multiply to the amount. */
+function formatOvertimeTerm(
+  minutes: number,
+  rateCents: number,
+  multiplierMillionths: number,
+): string {
+  const multiplier = multiplierMillionths / ONE_IN_MILLIONTHS;
+  return formatPayTerm(minutes, rateCents) + (multiplier === 1 ? '' : ` × ${multiplier}`);
 }
 
 /** `calculatePay` with the lines that explain the gross. Only Base is listed when it is zero. */
@@ -48,7 +59,7 @@ export function calculatePayBreakdown(
   };
   const overtimeLine = {
     label: 'Overtime',
-    detail: formatPayTerm(otMinutes, applyFactor(unskilledRateCents, otMultiplierMillionths)),
+    detail: formatOvertimeTerm(otMinutes, unskilledRateCents, otMultiplierMillionths),
     amountCents: calculateAmountCents(otMinutes, unskilledRateCents, otMultiplierMillionths),
   };
   const holidayLine = {
@@ -58,7 +69,7 @@ export function calculatePayBreakdown(
   };
   const skillTerms = [formatPayTerm(minutes, skillRateCents)];
   if (otMinutes > 0) {
-    skillTerms.push(formatPayTerm(otMinutes, applyFactor(skillRateCents, otMultiplierMillionths)));
+    skillTerms.push(formatOvertimeTerm(otMinutes, skillRateCents, otMultiplierMillionths));
   }
   // The skill line is the remainder, so that rounding cannot make the lines differ from the gross.
   const skillLine = {
