@@ -74,3 +74,20 @@ test('a press on a marker is not a press on the map', () => {
 
   expect(onPressMap).not.toHaveBeenCalled();
 });
+
+test('a new appearance mounts a new native marker', () => {
+  render(createMap());
+  const previousMarker = screen.UNSAFE_getByType('NativeMarker');
+
+  screen.rerender(createMap({ appearanceKey: 'south' }));
+
+  expect(screen.UNSAFE_getByType('NativeMarker') === previousMarker).toBe(false);
+});
+
+test("a marker's content is inside one view that is never flattened", () => {
+  render(createMap());
+
+  expect(screen.UNSAFE_getByType('NativeMarker').children).toMatchObject([
+    { props: { collapsable: false } },
+  ]);
+});

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, {
   type MapStyleElement,
   Marker,
@@ -34,14 +34,13 @@ function createMapStyle(scheme: ColorScheme): MapStyleElement[] {
 const MAP_STYLES = { dark: createMapStyle('dark'), light: createMapStyle('light') };
 
 function GoogleMarker({ marker }: { marker: MapMarker }): ReactNode {
-  const { appearanceKey } = marker;
-  const [drawnKey, setDrawnKey] = useState<string | null>(null);
+  const [isDrawn, setIsDrawn] = useState(false);
 
   // A tracked marker is redrawn on every frame, so tracking lasts only until it has been drawn.
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnKey(appearanceKey), MARKER_DRAW_DURATION_MS);
+    const timer = setTimeout(() => setIsDrawn(true), MARKER_DRAW_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [appearanceKey]);
+  }, []);
 
   return (
     <Marker
@@ -49,11 +48,12 @@ function GoogleMarker({ marker }: { marker: MapMarker }): ReactNode {
       coordinate={marker.coordinate}
       anchor={{ x: marker.anchorX, y: 0.5 }}
       zIndex={marker.zIndex}
-      tracksViewChanges={drawnKey !== appearanceKey}
+      tracksViewChanges={!isDrawn}
       accessibilityLabel={marker.accessibilityLabel}
       onPress={marker.onPress}
     >
-      {marker.content}
+      {/* Android sizes the bitmap from the first native child, so it must not be flattened away. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }
@@ -95,7 +95,8 @@ export function GoogleMapView({
         <Polyline coordinates={track.coordinates} strokeColor={track.color} strokeWidth={3} />
       )}
       {markers.map((marker) => (
-        <GoogleMarker key={marker.id} marker={marker} />
+        // A new appearance mounts a new marker: Android redraws one only after a layout or a move.
+        <GoogleMarker key={`${marker.id}:${marker.appearanceKey}`} marker={marker} />
       ))}
     </NativeMapView>
   );
