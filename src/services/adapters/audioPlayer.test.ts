@@ -110,3 +110,34 @@ test.each([
 
   expect(onStatus).toHaveBeenLastCalledWith({ state, positionMs: 2500 });
 });
+
+test("Android's first buffering is not reported as a pause", async () => {
+  const { onStatus, emitStatus } = startTrack();
+  await flushPromises();
+
+  await emitStatus({ playing: false, isBuffering: true });
+
+  expect(onStatus).toHaveBeenLastCalledWith({ state: 'buffering', positionMs: 2500 });
+});
+
+test('a pause while Android buffers is reported as a pause', async () => {
+  const { player, onStatus, emitStatus } = startTrack();
+  await flushPromises();
+  player.pause();
+
+  await emitStatus({ playing: true, isBuffering: true });
+
+  expect(onStatus).toHaveBeenLastCalledWith({ state: 'paused', positionMs: 2500 });
+});
+
+test('a resume that iOS refuses is reported as a failure', async () => {
+  const { player, nativePlayer, onStatus } = startTrack();
+  await flushPromises();
+  nativePlayer.play.mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+
+  player.resume();
+
+  expect(onStatus).toHaveBeenLastCalledWith(expect.objectContaining({ state: 'failed' }));
+});

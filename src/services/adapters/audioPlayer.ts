@@ -9,9 +9,18 @@ import type { AudioPlayer, AudioStatus, AudioTrack } from '../audioPlayer';
 
 const STATUS_INTERVAL_MS = 250;
 
-function getState(player: NativePlayer, status: NativeStatus): AudioStatus['state'] {
+type PlayRequest = 'play' | 'pause';
+
+/** `playRequest` is the app's last command, until the player reports that it is not buffering. */
+function getState(
+  player: NativePlayer,
+  status: NativeStatus,
+  playRequest: PlayRequest | null,
+): AudioStatus['state'] {
   if (status.error) return 'failed';
   if (status.didJustFinish) return 'finished';
+  // While Android buffers, `playing` and `paused` ignore a `play` or `pause` made in the meantime.
+  if (status.isBuffering && playRequest) return playRequest === 'play' ? 'buffering' : 'paused';
   // On iOS `playing` is false while the player waits for data.
   if (!status.playing && player.paused) return 'paused';
   return status.isBuffering ? 'buffering' : 'playing';
@@ -34,6 +43,8 @@ function waitUntilLoaded(player: NativePlayer): Promise<void> {
 
 export function createExpoAudioPlayer(): AudioPlayer {
   let activePlayer: NativePlayer | null = null;
+  let playRequest: PlayRequest | null = null;
+  let reportFailure: (() => void) | undefined;
 
   function stop(): void {
     const player = activePlayer;
@@ -64,6 +75,7 @@ export function createExpoAudioPlayer(): AudioPlayer {
       { showSeekBackward: true, showSeekForward: true },
     );
     player.setPlaybackRate(track.rate, 'high');
+    playRequest = 'play';
     player.play();
   }
 
@@ -72,20 +84,33 @@ export function createExpoAudioPlayer(): AudioPlayer {
       stop();
       const player = createAudioPlayer(track.url, { updateInterval: STATUS_INTERVAL_MS });
       activePlayer = player;
+      reportFailure = () => onStatus({ state: 'failed', positionMs: track.startMs });
       let hasBegun = false;
 
       player.addListener('playbackStatusUpdate', (status) => {
         if (player !== activePlayer || !(hasBegun || status.error)) return;
         const positionMs = Math.round(status.currentTime * 1000);
-        onStatus({ state: getState(player, status), positionMs });
+        if (!status.isBuffering) playRequest = null;
+        onStatus({ state: getState(player, status, playRequest), positionMs });
       });
       beginPlayback(player, track).then(
         () => (hasBegun = true),
-        () => player === activePlayer && onStatus({ state: 'failed', positionMs: track.startMs }),
+        () => player === activePlayer && reportFailure?.(),
       );
     },
-    resume: () => activePlayer?.play(),
-    pause: () => activePlayer?.pause(),
+    resume() {
+      playRequest = 'play';
+      try {
+        activePlayer?.play();
+      } catch {
+        // iOS throws if it cannot activate the audio session, as during a phone call.
+        reportFailure?.();
+      }
+    },
+    pause() {
+      playRequest = 'pause';
+      activePlayer?.pause();
+    },
     seek: (positionMs) => void (activePlayer && seekExactly(activePlayer, positionMs)),
     setRate: (rate) => activePlayer?.setPlaybackRate(rate, 'high'),
     stop,
