@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setClock } from 'src/testing/clock';
@@ -151,19 +152,33 @@ test('a removed tape says so', async () => {
 
 test('releasing the scrubber seeks to its position', async () => {
   const { player } = await renderPlayingTape();
-  fireEvent(screen.getByLabelText('Position'), 'slidingStart', 0);
+  fireEvent(screen.UNSAFE_getByType(Slider), 'slidingStart', 0);
 
-  fireEvent(screen.getByLabelText('Position'), 'slidingComplete', 25_000);
+  fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', 25_000);
 
   expect(player.track.startMs).toBe(25_000);
 });
 
 test('playback does not move the time shown during a drag of the scrubber', async () => {
   const { player } = await renderPlayingTape();
-  fireEvent(screen.getByLabelText('Position'), 'slidingStart', 0);
-  fireEvent(screen.getByLabelText('Position'), 'valueChange', 25_000);
+  fireEvent(screen.UNSAFE_getByType(Slider), 'slidingStart', 0);
+  fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 25_000);
 
   act(() => player.reportStatus('playing', 2000));
 
   expect(screen.getByText('0:25')).toBeOnTheScreen();
+});
+
+test.each([
+  ['increment', 25_000],
+  ['decrement', 15_000],
+])("a screen reader's %s of the scrubber seeks to %i ms", async (actionName, expectedMs) => {
+  const { player } = await renderPlayingTape();
+  act(() => player.reportStatus('playing', 20_000));
+
+  fireEvent(screen.getByRole('adjustable', { name: 'Position' }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+
+  expect(player.track.startMs).toBe(expectedMs);
 });

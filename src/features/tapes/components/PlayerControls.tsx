@@ -21,6 +21,8 @@ import { formatPlaybackTime } from '../tapeText';
 import { PlayButton } from './PlayButton';
 
 const SKIP_SECONDS = 15;
+const ADJUSTMENT_MS = 5000;
+const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface PlayerControlsProps {
   tape: TapeSummary;
@@ -87,11 +89,21 @@ function Scrubber({ positionMs, durationMs, onSeek }: ScrubberProps): ReactNode 
   const [drag, setDrag] = useState<{ originMs: number; targetMs: number } | null>(null);
   const shownMs = drag?.targetMs ?? positionMs;
 
+  // A screen reader adjusts this wrapper, because the native slider reports only drags as complete.
   return (
-    <View>
+    <View
+      accessible
+      // `role="slider"` does not set the adjustable trait on iOS.
+      accessibilityRole="adjustable"
+      aria-label="Position"
+      aria-valuetext={`${formatPlaybackTime(shownMs)} of ${formatPlaybackTime(durationMs)}`}
+      accessibilityActions={ADJUSTMENT_ACTIONS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onSeek(positionMs + (actionName === 'increment' ? ADJUSTMENT_MS : -ADJUSTMENT_MS))
+      }
+    >
       <Slider
-        aria-label="Position"
-        aria-valuetext={`${formatPlaybackTime(shownMs)} of ${formatPlaybackTime(durationMs)}`}
+        importantForAccessibility="no"
         tapToSeek
         value={drag?.originMs ?? positionMs}
         maximumValue={durationMs}
