@@ -4,7 +4,7 @@ import { fileExchange } from './adapters/fileExchange';
 import { FullScreenImageViewer } from './adapters/FullScreenImageViewer';
 import { getMapView } from './adapters/GoogleMapView';
 import { photoPicker } from './adapters/photoPicker';
-import { secureStorage } from './adapters/secureStorage';
+import { createSecureStorage } from './adapters/secureStorage';
 import { createServerBilling } from './billing';
 import { createPortableServices } from './portableServices';
 import type { Services } from './services';
@@ -20,7 +20,7 @@ export function createPhoneServices({ apiUrl, sentryDsn }: PhoneSettings): Omit<
 
   return {
     ...services,
-    secureStorage,
+    secureStorage: createSecureStorage(),
     photoPicker,
     ImageViewer: FullScreenImageViewer,
     MapView: getMapView(),

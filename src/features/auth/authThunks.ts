@@ -7,12 +7,11 @@ import {
 } from 'src/features/responseCache/responseCache';
 import { responsesLoaded } from 'src/features/responseCache/responseCacheSlice';
 import { readJson } from 'src/services/jsonStorage';
+import { SESSION_STORAGE_KEY } from 'src/services/storageKeys';
 import type { AppThunk } from 'src/store/types';
 
 import { accountChanged, sessionExpired, sessionRenewed, SIGNED_OUT } from './authSlice';
 import { queueSessionRevocation } from './sessionRevocation';
-
-const SESSION_STORAGE_KEY = 'session';
 
 interface StoredSession {
   userId: string;
