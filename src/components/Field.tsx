@@ -70,5 +70,6 @@ export const useControlStyles = createStylesHook(({ colors, spacing, radius }) =
     fontSize: typography.row.fontSize,
     color: colors.text,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  // Past `maxHeight` the input scrolls itself, so that its caret fits above the keyboard.
+  multiline: { minHeight: 104, maxHeight: 200, textAlignVertical: 'top' },
 }));

@@ -1,9 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { RefreshControl, type RefreshControlProps, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, type RefreshControlProps, StyleSheet } from 'react-native';
 
 import { useTheme } from 'src/theme/theme';
 import { spacing } from 'src/theme/tokens';
+
+import { FormScrollView } from './FormScrollView';
 
 /** Pull to refresh. The spinner shows until the returned promise settles. */
 type RefreshHandler = () => unknown;
@@ -39,13 +41,12 @@ interface ScrollContentProps {
 /** A screen's scrolling body, with the gutter and the usual gap between its children. */
 export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={[styles.content, styles.scrollContent]}
+      contentStyle={[styles.content, styles.scrollContent]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
@@ -74,5 +75,5 @@ export function ListContent<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-  scrollContent: { flexGrow: 1, gap: spacing.md },
+  scrollContent: { gap: spacing.md },
 });

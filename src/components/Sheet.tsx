@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from 'src/theme/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -35,13 +36,23 @@ export function Sheet({ title, isVisible, onClose, header, children }: SheetProp
       visible={isVisible && isFocused}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.backdrop}
+      >
         <Pressable
           accessible={false}
+          // A pressable is focusable on Android, where TalkBack would stop on it and say nothing.
+          importantForAccessibility="no"
           onPress={onClose}
           style={{ flexGrow: 1, minHeight: insets.top + 24 }}
         />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
           <Row style={styles.titleRow}>
             <Text role="heading" variant="title" style={styles.title}>
               {title}
@@ -49,9 +60,7 @@ export function Sheet({ title, isVisible, onClose, header, children }: SheetProp
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
           {header ? <View style={styles.header}>{header}</View> : null}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
