@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactNode, useContext } from 'react';
 import ImageView from 'react-native-image-viewing';
 
@@ -26,6 +27,7 @@ export function FullScreenImageViewer({
 }: ImageViewerProps): ReactNode {
   return (
     <BarsContext value={{ header, footer }}>
+      <StatusBar style="light" />
       <ImageView
         visible
         images={imageUrls.map((uri) => ({ uri }))}

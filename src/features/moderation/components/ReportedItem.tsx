@@ -58,6 +58,8 @@ export function ReportedItem({ item }: { item: ModerationItem }): ReactNode {
         <Image
           source={httpClient.baseUrl + item.photoUrl}
           accessibilityLabel={`Reported photo of ${title}`}
+          // A recycled row would show the previous item's photo until this one has loaded.
+          recyclingKey={item.contentId}
           contentFit="contain"
           style={styles.photo}
         />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
@@ -36,7 +37,9 @@ export function PhotoViewer({ initialIndex, onClose, ...props }: PhotoViewerProp
   // The question is inline because iOS shows one modal at a time.
   const [photoToDelete, setPhotoToDelete] = useState<ShipPhoto | null>(null);
   const photo = photos[index];
-  if (!photo) return null;
+  // A modal would stay over a screen that a 401 or a tapped notification opens.
+  const isFocused = useIsFocused();
+  if (!photo || !isFocused) return null;
 
   async function confirmDeletion(photoId: string): Promise<void> {
     const { error } = await deletePhoto({ photoId });
