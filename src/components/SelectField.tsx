@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { typography } from 'src/theme/tokens';
 
@@ -32,7 +32,11 @@ export function SelectField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${value ?? placeholder}`}
-        onPress={() => onPress()}
+        onPress={() => {
+          // A keyboard that is already open would cover the picker's sheet.
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[controlStyles.box, Boolean(fieldProps.error) && controlStyles.invalid]}
       >
         {icon && <Icon icon={icon} size={18} />}

@@ -18,10 +18,13 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           hitSlop={12}
+          // On iOS it would otherwise align itself to the top of the row.
+          style={{ alignSelf: 'center' }}
           thumbColor={value ? colors.onAccentFill : colors.textMuted}
           trackColor={{ false: colors.border, true: colors.accentFill }}
         />

@@ -1,5 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Children, type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useTheme } from 'src/theme/theme';
 import { type ColorName, typography } from 'src/theme/tokens';
@@ -18,9 +23,11 @@ export function Text({
   align,
   isTabular,
   style,
+  children,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const isLive = textProps.role === 'alert' || textProps['aria-live'] !== undefined;
 
   return (
     <NativeText
@@ -32,8 +39,19 @@ export function Text({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {children}
+      {isLive && <Announcement message={Children.toArray(children).join('')} />}
+    </NativeText>
   );
+}
+
+/** Speaks `message` when it appears or changes. A native text ignores `aria-live` and alerts. */
+function Announcement({ message }: { message: string }): null {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return null;
 }
 
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

@@ -47,14 +47,17 @@ export function RootNavigator(): ReactNode {
       <ScreenAccessoryContext value={<MiniPlayer />}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeNavigator} />
-          {stackScreens.map(([name, { component, guestAccess, isForm }]) => (
+          {stackScreens.map(([name, { component, guestAccess, isForm, hasHorizontalDrag }]) => (
             <Stack.Screen
               key={name}
               name={name}
               component={component}
               layout={({ children }) => guardScreen(children, guestAccess)}
-              // Not a native modal, which would cover toasts and dialogs on iOS.
-              options={{ animation: isForm ? 'slide_from_bottom' : 'default' }}
+              options={{
+                // Not a native modal, which would cover toasts and dialogs on iOS.
+                animation: isForm ? 'slide_from_bottom' : 'default',
+                fullScreenGestureEnabled: hasHorizontalDrag ? false : undefined,
+              }}
             />
           ))}
           {extraScreen && <Stack.Screen name="Extra" component={extraScreen.component} />}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from 'src/components/Icon';
 import { ScreenAccessoryContext } from 'src/components/Screen';
@@ -17,7 +17,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View>
       {accessory}
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View
+        // iOS has no trait for `tab` or `tablist`: it announces the children of a `tabbar` as tabs.
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+        collapsable={false}
+        style={[styles.bar, { paddingBottom: insets.bottom }]}
+      >
         {TABS.map(({ name, icon }, index) => {
           const isActive = index === state.index;
           return (

@@ -19,6 +19,8 @@ export interface ScreenDefinition<Name extends keyof RootRoutes> {
   guestAccess: 'allowed' | GuestPrompt;
   /** Forms slide up from the bottom. */
   isForm?: boolean;
+  /** Limits the back swipe to the screen's edge. From iOS 26 it otherwise starts anywhere. */
+  hasHorizontalDrag?: boolean;
 }
 
 export type ScreenGroup<Routes> = {

@@ -12,7 +12,7 @@ export type ShipRoutes = {
 };
 
 export const shipScreens: ScreenGroup<ShipRoutes> = {
-  Map: { component: MapScreen, path: 'map', guestAccess: 'allowed' },
+  Map: { component: MapScreen, path: 'map', guestAccess: 'allowed', hasHorizontalDrag: true },
   ShipCalendar: { component: ShipCalendarScreen, path: 'ship-calendar', guestAccess: 'allowed' },
   ShipProfile: { component: ShipProfileScreen, path: 'ships/:vesselId', guestAccess: 'allowed' },
 };

@@ -15,7 +15,12 @@ const watchListPrompt = {
 };
 
 export const spinScreens: ScreenGroup<SpinRoutes> = {
-  WatchList: { component: WatchListScreen, path: 'detective', guestAccess: watchListPrompt },
+  WatchList: {
+    component: WatchListScreen,
+    path: 'detective',
+    guestAccess: watchListPrompt,
+    hasHorizontalDrag: true,
+  },
   WatchItemForm: {
     component: WatchItemFormScreen,
     path: 'detective/form',

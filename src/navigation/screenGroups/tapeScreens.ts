@@ -30,6 +30,7 @@ export const tapeScreens: ScreenGroup<TapeRoutes> = {
     path: 'tapes/:tapeId',
     parse: { startMs: (text: string) => Number(text) || 0 },
     guestAccess: tapePrompt,
+    hasHorizontalDrag: true,
   },
   Archive: {
     component: ArchiveScreen,

@@ -16,6 +16,8 @@ export function PassphraseField(props: ComponentProps<typeof TextField>): ReactN
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}
+      // Revealed on the default keyboard, iOS would type curly quotes that a hidden field does not.
+      keyboardType="ascii-capable"
       trailing={
         <View style={styles.toggle}>
           <IconButton

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from 'src/components/IconButton';
 import { TextField } from 'src/components/TextField';
@@ -12,6 +12,8 @@ import { formatHours, MINUTES_PER_HOUR, parseHours } from 'src/utils/hours';
 import type { ShiftFormState } from '../useShiftForm';
 
 const STEP_MINUTES = 30;
+// Only iOS has a number layout with the colon of "8:30". Android would open its text keyboard.
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
 
 interface HoursFieldProps {
   control: ShiftFormState['form']['control'];
@@ -40,8 +42,7 @@ export function HoursField({ control, name, label, maxHours }: HoursFieldProps):
               error={fieldState.error?.message}
               onChangeText={field.onChange}
               onBlur={field.onBlur}
-              // The decimal keypads have no colon for "8:30".
-              keyboardType="numbers-and-punctuation"
+              keyboardType={KEYBOARD_TYPE}
               enterKeyHint="done"
               autoCorrect={false}
               selectTextOnFocus
