@@ -20,15 +20,22 @@ interface BannerProps {
 export function Banner({ message, tone = 'warning', icon, action, style }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = colorNamesByTone[tone];
+  // Only Android has live regions, so an error is an alert, which both platforms announce.
+  const isError = tone === 'danger';
 
   return (
     <View
-      aria-live="polite"
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <Row gap="sm" style={styles.content}>
         {icon && <Icon icon={icon} size={16} color={foreground} />}
-        <Text variant="label" color={foreground} style={styles.message}>
+        <Text
+          role={isError ? 'alert' : undefined}
+          variant="label"
+          color={foreground}
+          style={styles.message}
+        >
           {message}
         </Text>
       </Row>
