@@ -19,7 +19,7 @@ from tideflats.app import create_app
 from tideflats.core.commands import exit_with_error
 from tideflats.core.context import create_context
 from tideflats.core.errors import DATABASE_UNAVAILABLE_ERRORS
-from tideflats.core.http_server import create_http_server
+from tideflats.core.http_server import run_http_server
 from tideflats.core.logs import configure_logging
 from tideflats.migrations.runner import migrate_database, upgrade_schema
 from tideflats.models import metadata
@@ -56,7 +56,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, website_url: str | None
     if website_url:
         # The app links to this page on the API's origin, where production serves the website.
         app.add_route("/privacy", lambda _request: RedirectResponse(f"{website_url}/privacy"))
-    create_http_server(app, host, port).run()
+    run_http_server(app, host, port)
 
 
 @commands.command("worker")

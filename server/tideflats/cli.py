@@ -11,7 +11,7 @@ from tideflats.accounts.schemas import normalize_email
 from tideflats.billing.commands import commands as billing_commands
 from tideflats.core.commands import exit_with_error, run_in_transaction
 from tideflats.core.errors import DATABASE_UNAVAILABLE_ERRORS
-from tideflats.core.http_server import create_http_server
+from tideflats.core.http_server import run_http_server
 from tideflats.core.logs import configure_logging
 from tideflats.core.settings import DatabaseSettings
 from tideflats.main import create_production_app, create_production_context
@@ -35,7 +35,7 @@ def run_migrations() -> None:
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API, the realtime channel and the website."""
     configure_logging()
-    create_http_server(create_production_app(), host, port).run()
+    run_http_server(create_production_app(), host, port)
 
 
 @commands.command("worker")

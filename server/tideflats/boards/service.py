@@ -122,9 +122,9 @@ async def _insert_jobs(db: AsyncSession, record: BoardRecord) -> None:
         {name: getattr(job, name) for name in column_names} | {"board_id": record.id}
         for job in record.jobs
     )
-    # With RETURNING, SQLAlchemy sends multi-row statements. The archive's trigger rewrites the
-    # board's search vector once per statement, so one statement per row takes quadratic time.
-    await insert_in_batches(db, insert(JobRecord).returning(JobRecord.id), rows)
+    # The archive's trigger rewrites the board's search vector once per statement, so one
+    # statement per row would take quadratic time.
+    await insert_in_batches(db, insert(JobRecord), rows)
 
 
 async def _save_board(

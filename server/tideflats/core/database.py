@@ -8,7 +8,21 @@ from contextlib import AbstractAsyncContextManager
 from itertools import islice
 from typing import Annotated, Any, ClassVar
 
-from sqlalchemy import DateTime, Enum, ForeignKey, Insert, MetaData, Text, func, select
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    DateTime,
+    Enum,
+    ForeignKey,
+    Insert,
+    MetaData,
+    Text,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+)
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -21,7 +35,7 @@ from tideflats.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 8
-INSERT_BATCH_SIZE = 500
+INSERT_BATCH_SIZE = 1_000
 
 # libpq parameters. TCP keepalives in both directions detect a host that vanished without closing
 # its connections, so that a dead worker's lock is released in about 30 s and not in 2 hours.
@@ -109,8 +123,15 @@ async def acquire_transaction_lock(db: AsyncSession, name: str) -> None:
 async def insert_in_batches(
     db: AsyncSession, statement: Insert, rows: Iterable[dict[str, Any]]
 ) -> None:
-    """Insert a large upload. Preparing all `rows` at once would stall the event loop."""
+    """Insert a large upload, whose `rows` all have the same keys.
+
+    Each batch is one statement with one JSON parameter, because binding every value separately
+    costs several times more. Preparing all `rows` at once would stall the event loop.
+    """
+    row_type = literal_column(f"NULL::{statement.table.description}", Text)
     row_iterator = iter(rows)
     while batch := list(islice(row_iterator, INSERT_BATCH_SIZE)):
-        # Without render_nulls, each pattern of null columns gets a statement of its own.
-        await db.execute(statement.execution_options(render_nulls=True), batch)
+        column_names = list(batch[0])
+        document = cast(literal(to_json(batch).decode()), JSON)
+        records = func.json_populate_recordset(row_type, document).table_valued(*column_names)
+        await db.execute(statement.from_select(column_names, select(records)))

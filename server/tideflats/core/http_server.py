@@ -1,5 +1,7 @@
 """The uvicorn configuration of every entry point."""
 
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -23,3 +25,11 @@ def create_http_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
         ws_max_size=64 * 1024,
     )
     return uvicorn.Server(config)
+
+
+def run_http_server(app: FastAPI, host: str, port: int) -> None:
+    """Serve `app` as this process's only work, until a signal stops it."""
+    # Loading the app leaves about 250,000 permanent objects. Scanning them would stall every
+    # request for over 100 ms in each full garbage collection, which any large upload triggers.
+    gc.freeze()
+    create_http_server(app, host, port).run()

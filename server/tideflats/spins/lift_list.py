@@ -138,11 +138,10 @@ def _parse_table(table: Table, report: UploadReport) -> list[LiftEntry]:
 async def replace_entries(db: AsyncSession, entries: list[LiftEntry]) -> None:
     await acquire_transaction_lock(db, "lift-list")
     await db.execute(delete(LiftEntryRecord))
-    await insert_in_batches(
-        db,
-        insert(LiftEntryRecord).values(updated_at=get_current_time()),
-        (
-            entry.model_dump(by_alias=False) | {"search_keys": create_search_keys(entry.last_name)}
-            for entry in entries
-        ),
+    updated_at = get_current_time()
+    rows = (
+        entry.model_dump(by_alias=False)
+        | {"search_keys": create_search_keys(entry.last_name), "updated_at": updated_at}
+        for entry in entries
     )
+    await insert_in_batches(db, insert(LiftEntryRecord), rows)

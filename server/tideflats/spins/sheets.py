@@ -71,7 +71,8 @@ async def _check_leading_zeros(
     uploaded_numbers = {number for rows in sheets.values() for number in rows}
     padded_numbers = await db.scalars(
         select(SpinRowRecord.work_number)
-        .where(SpinRowRecord.work_number.startswith("0"))
+        # The numbers that start with 0, as a range: LIKE would not use the index.
+        .where(SpinRowRecord.work_number < "1")
         .distinct()
     )
     for number in sorted(padded_numbers):

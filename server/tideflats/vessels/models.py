@@ -1,7 +1,7 @@
 import datetime as dt
 import uuid
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tideflats.core.database import Base, CreatedAt, UserForeignKey, UuidPrimaryKey
@@ -78,6 +78,15 @@ class AisStationRecord(Base):
 
 class TrackPointRecord(Base):
     __tablename__ = "track_points"
+    __table_args__ = (
+        # The ship list reads every ship's stops, and none of the far more numerous other points.
+        Index(
+            None,
+            "mmsi",
+            postgresql_include=["position_at", "lat", "lon"],
+            postgresql_where=text("is_stopped"),
+        ),
+    )
 
     mmsi: Mapped[str] = mapped_column(primary_key=True)
     position_at: Mapped[dt.datetime] = mapped_column(primary_key=True)

@@ -5,7 +5,6 @@ import datetime as dt
 import time
 import uuid
 from collections import defaultdict
-from dataclasses import asdict
 
 from sqlalchemy import func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -137,7 +136,7 @@ def _create_vessel(
         name=record.name,
         type=record.type,
         cargo=record.cargo,
-        **asdict(state),
+        **vars(state),
     )
     if position:
         vessel.lat, vessel.lon = position.lat, position.lon

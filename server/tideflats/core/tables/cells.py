@@ -9,6 +9,9 @@ from tideflats.core.schemas import WORK_NUMBER_PATTERN, check_year_range
 
 MAX_QUOTED_LENGTH = 40
 
+_PLAIN_INTEGER = re.compile("[0-9]{1,12}")
+# The point of "1.234" is a decimal mark in one locale and groups thousands in another.
+_AMBIGUOUS_NUMBER = re.compile(r"[1-9][0-9]{0,2}\.[0-9]{3}")
 _DATE_FORMATS = (
     *("%Y-%m-%d", "%Y/%m/%d", "%m/%d/%y", "%m/%d/%Y", "%m-%d-%y", "%m-%d-%Y"),
     *("%b %d %Y", "%B %d %Y", "%d %b %Y", "%d %B %Y", "%d-%b-%y", "%d-%b-%Y"),
@@ -51,8 +54,11 @@ def parse_decimal(text: str) -> Decimal:
 
 
 def parse_integer(text: str, *, minimum: int = 0, maximum: int = 1_000_000) -> int:
+    # A spin sheet has seven such cells a row, and nearly all are plain digits.
+    if _PLAIN_INTEGER.fullmatch(text) and minimum <= int(text) <= maximum:
+        return int(text)
     value = parse_decimal(text)
-    if re.fullmatch(r"[1-9][0-9]{0,2}\.[0-9]{3}", text):
+    if _AMBIGUOUS_NUMBER.fullmatch(text):
         raise ValueError(f"{quote_cell(text)} can be read two ways. Write it without the point.")
     if value != value.to_integral_value() or not minimum <= value <= maximum:
         raise ValueError(f"{quote_cell(text)} isn’t a whole number from {minimum} to {maximum:,}.")
@@ -73,7 +79,7 @@ def parse_hours_as_minutes(text: str, *, max_hours: int = 24) -> int:
 
 def parse_money_as_cents(text: str, *, max_dollars: int = 10_000_000) -> int:
     number = text.replace("$", "").removesuffix("USD").strip()
-    if re.fullmatch(r"[1-9][0-9]{0,2}\.[0-9]{3}", number):
+    if _AMBIGUOUS_NUMBER.fullmatch(number):
         raise ValueError(f"{quote_cell(text)} can be read two ways. Write it like 1234.00.")
     dollars = parse_decimal(number)
     if not 0 <= dollars <= max_dollars:
