@@ -12,6 +12,8 @@ import jwt
 from aiohttp import web
 from h2.settings import SettingCodes, Settings
 
+TOKEN_AUDIENCE = "https://oauth2.googleapis.com/token"
+
 
 @dataclass
 class RecordedRequest:
@@ -76,6 +78,7 @@ class FcmMock:
     def __init__(self, public_key):
         self.public_key = public_key
         self.assertions = []
+        self.assertion_headers = []
         self.token_request_count = 0
         self.is_authorization_refused = False
         self.requests = []
@@ -92,8 +95,9 @@ class FcmMock:
         if self.is_authorization_refused or not is_jwt_grant:
             return web.json_response({"error": "invalid_grant"}, status=400)
         self.assertions.append(
-            jwt.decode(form["assertion"], self.public_key, ["RS256"], audience=str(request.url))
+            jwt.decode(form["assertion"], self.public_key, ["RS256"], audience=TOKEN_AUDIENCE)
         )
+        self.assertion_headers.append(jwt.get_unverified_header(form["assertion"]))
         token = f"access-{len(self.assertions)}"
         return web.json_response(
             {"access_token": token, "expires_in": 3599, "token_type": "Bearer"}

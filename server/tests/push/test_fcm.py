@@ -27,6 +27,7 @@ async def sender(fcm):
     async with test_utils.TestServer(fcm.application) as server:
         credentials = FcmCredentials(
             private_key=jwt.Key.load(PRIVATE_KEY, "RS256"),
+            key_id="key-1",
             project_id="port",
             client_email="push@example.com",
             token_url=str(server.make_url("/token")),
@@ -53,7 +54,7 @@ async def test_payload_has_the_text_and_the_data_where_the_app_reads_them(fcm, s
             "channelId": "dayBoard",
             "tag": "board:2027-01-12:Day",
         },
-        "android": {"priority": "HIGH", "ttl": "7200s"},
+        "android": {"priority": "high", "ttl": "7200s"},
     }
 
 
@@ -62,6 +63,18 @@ async def test_assertion_names_the_service_account_and_the_messaging_scope(fcm, 
 
     assert fcm.assertions[0]["iss"] == "push@example.com"
     assert fcm.assertions[0]["scope"] == "https://www.googleapis.com/auth/firebase.messaging"
+
+
+async def test_assertion_names_its_key(fcm, sender):
+    await sender.send_message(MESSAGE)
+
+    assert fcm.assertion_headers == [{"alg": "RS256", "typ": "JWT", "kid": "key-1"}]
+
+
+async def test_request_asks_for_errors_with_details(fcm, sender):
+    await sender.send_message(MESSAGE)
+
+    assert fcm.requests[0].headers["X-Goog-Api-Format-Version"] == "2"
 
 
 async def test_concurrent_messages_share_one_access_token(fcm, sender):

@@ -41,6 +41,7 @@ def test_service_account_gives_an_android_sender(monkeypatch, tmp_path):
     account = {
         "project_id": "port",
         "client_email": "push@example.com",
+        "private_key_id": "key-1",
         "private_key": serialize_key(rsa.generate_private_key(65537, 2048)),
         "token_uri": "http://localhost/token",
     }

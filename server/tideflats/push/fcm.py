@@ -15,6 +15,8 @@ from tideflats.push.gateway_http import REQUEST_TIMEOUT_SECONDS, parse_error_bod
 from tideflats.push.messages import PushMessage, SendOutcome, SendResult
 
 OAUTH_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
+# Older key files name another `token_uri`, which Google's own library does not use as the audience.
+OAUTH_AUDIENCE = "https://oauth2.googleapis.com/token"
 OAUTH_GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
 ASSERTION_LIFETIME = dt.timedelta(hours=1)
 ACCESS_TOKEN_REFRESH_MARGIN = dt.timedelta(minutes=5)
@@ -27,6 +29,7 @@ MIN_QUOTA_RETRY_DELAY = dt.timedelta(minutes=1)
 @dataclass(frozen=True)
 class FcmCredentials:
     private_key: jwt.Key
+    key_id: str
     project_id: str
     client_email: str
     token_url: str
@@ -73,11 +76,16 @@ class FcmSender:
         claims = {
             "iss": self._credentials.client_email,
             "scope": OAUTH_SCOPE,
-            "aud": self._credentials.token_url,
+            "aud": OAUTH_AUDIENCE,
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        assertion = jwt.encode(claims, self._credentials.private_key, "RS256")
+        assertion = jwt.encode(
+            claims,
+            self._credentials.private_key,
+            "RS256",
+            headers={"kid": self._credentials.key_id},
+        )
         try:
             response = await self.client.post(
                 self._credentials.token_url,
@@ -101,7 +109,11 @@ class FcmSender:
         try:
             response = await self.client.post(
                 f"/v1/projects/{self._credentials.project_id}/messages:send",
-                headers={"Authorization": f"Bearer {authorization}"},
+                headers={
+                    "Authorization": f"Bearer {authorization}",
+                    # As in the Firebase Admin SDK: errors in the format that has `details`.
+                    "X-Goog-Api-Format-Version": "2",
+                },
                 json={"message": _build_payload(message)},
             )
         except httpx2.HTTPError as error:
@@ -142,5 +154,5 @@ def _build_payload(message: PushMessage) -> dict[str, object]:
             "tag": message.collapse_id,
         },
         # No collapse_key: FCM keeps only four per offline device, and would drop the rest.
-        "android": {"priority": "HIGH", "ttl": f"{ttl_seconds}s"},
+        "android": {"priority": "high", "ttl": f"{ttl_seconds}s"},
     }

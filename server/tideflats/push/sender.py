@@ -39,6 +39,7 @@ class _ServiceAccountFile(BaseModel):
 
     project_id: str
     client_email: str
+    private_key_id: str
     private_key: str
     token_uri: str
 
@@ -69,7 +70,13 @@ def load_apns_credentials(settings: PushSettings) -> ApnsCredentials | None:
 def load_fcm_credentials(service_account_file: Path) -> FcmCredentials:
     account = _ServiceAccountFile.model_validate_json(service_account_file.read_bytes())
     private_key = jwt.Key.load(account.private_key, "RS256")
-    return FcmCredentials(private_key, account.project_id, account.client_email, account.token_uri)
+    return FcmCredentials(
+        private_key,
+        account.private_key_id,
+        account.project_id,
+        account.client_email,
+        account.token_uri,
+    )
 
 
 def create_push_sender() -> PlatformPushSender:
