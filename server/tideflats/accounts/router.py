@@ -7,8 +7,7 @@ from tideflats.accounts.schemas import Editor, EditorGrant, Profile, ProfileUpda
 from tideflats.audit.service import add_audit_account
 from tideflats.auth.dependencies import EDITOR_ONLY, CurrentUser
 from tideflats.core.context import Context, DatabaseSession
-from tideflats.core.rate_limits import enforce_rate_limit
-from tideflats.spins.lookups import LOOKUP_LIMIT
+from tideflats.spins.lookups import count_lookup
 
 profile_router = APIRouter(prefix="/profile", tags=[service.PROFILE_TAG])
 editors_router = APIRouter(prefix="/editors", tags=["Editors"], dependencies=[EDITOR_ONLY])
@@ -25,7 +24,7 @@ async def update_profile(
 ) -> Profile:
     if body.work_number not in (None, user.work_number):
         # A new number counts as a lookup, because GET /spins/mine then shows its spins.
-        await enforce_rate_limit(context, LOOKUP_LIMIT, user.id)
+        await count_lookup(context, user)
     await service.update_profile(db, user, body)
     return Profile.model_validate(user)
 

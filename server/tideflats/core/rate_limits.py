@@ -38,20 +38,26 @@ def get_client_address(request: Request) -> str:
     return request.client.host if request.client else "unknown"
 
 
-async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: object) -> None:
-    """Count one hit by `subject` and raise RateLimitedError past the limit.
+async def enforce_rate_limit(
+    context: AppContext, limit: RateLimit, subject: object, *, hit_count: int = 1
+) -> None:
+    """Count `hit_count` hits by `subject` and raise RateLimitedError past the limit.
 
-    The hit commits at once, so it survives a rollback of the request's transaction.
+    The count commits at once, so it survives a rollback of the request's transaction.
     """
     now = get_current_time()
     is_expired = RateLimitCounter.expires_at <= now
     statement = (
         insert(RateLimitCounter)
-        .values(key=_get_key(context, limit, subject), hit_count=1, expires_at=now + limit.window)
+        .values(
+            key=_get_key(context, limit, subject),
+            hit_count=hit_count,
+            expires_at=now + limit.window,
+        )
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key],
             set_={
-                "hit_count": case((is_expired, 1), else_=RateLimitCounter.hit_count + 1),
+                "hit_count": case((is_expired, 0), else_=RateLimitCounter.hit_count) + hit_count,
                 "expires_at": case(
                     (is_expired, now + limit.window), else_=RateLimitCounter.expires_at
                 ),
@@ -60,8 +66,8 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: obj
         .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
     )
     async with context.database.autocommit_engine.connect() as connection:
-        hit_count, expires_at = (await connection.execute(statement)).one()
-    if hit_count > limit.max_count:
+        total_count, expires_at = (await connection.execute(statement)).one()
+    if total_count > limit.max_count:
         delay_seconds = math.ceil((expires_at - now).total_seconds())
         raise RateLimitedError(
             f"{limit.message} Try again in {_format_delay(delay_seconds)}.",

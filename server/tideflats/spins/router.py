@@ -8,12 +8,10 @@ from fastapi import APIRouter, Depends, Query, Request
 
 from tideflats.auth.dependencies import EDITOR_ONLY, CurrentUser
 from tideflats.core.context import Context, DatabaseSession, IsDryRun
-from tideflats.core.rate_limits import enforce_rate_limit
 from tideflats.core.schemas import BoundedDate
 from tideflats.core.tables.reader import MAX_TABLE_BYTES, read_table
 from tideflats.core.uploads import BINARY_REQUEST_BODY, read_upload
-from tideflats.spins import clerk_earnings, lift_list, sheets, watch_list
-from tideflats.spins.lookups import LOOKUP_LIMIT
+from tideflats.spins import clerk_earnings, lift_list, lookups, sheets, watch_list
 from tideflats.spins.models import SpinList
 from tideflats.spins.positions import load_worker_spins
 from tideflats.spins.schemas import (
@@ -37,7 +35,7 @@ from tideflats.spins.sheet_parsing import SPIN_COLUMNS, get_spin_list
 
 
 async def count_lookup(context: Context, user: CurrentUser) -> None:
-    await enforce_rate_limit(context, LOOKUP_LIMIT, user.id)
+    await lookups.count_lookup(context, user)
 
 
 COUNTS_AS_LOOKUP = Depends(count_lookup)
@@ -96,9 +94,14 @@ lift_router = APIRouter(prefix="/lift-list", tags=["LiftList"])
 
 
 @lift_router.post("/search", dependencies=[COUNTS_AS_LOOKUP])
-async def search_lift_list(db: DatabaseSession, body: LiftListSearch) -> LiftListMatches:
+async def search_lift_list(
+    context: Context, db: DatabaseSession, user: CurrentUser, body: LiftListSearch
+) -> LiftListMatches:
     """At most 20 entries, by exact number or by the start of a word of the last name."""
-    return await lift_list.search_entries(db, body.query)
+    matches = await lift_list.search_entries(db, body.query)
+    if len(matches.entries) > 1:  # The look-up itself has counted the first.
+        await lookups.count_people(context, user, len(matches.entries) - 1)
+    return matches
 
 
 @lift_router.get("/status", dependencies=[EDITOR_ONLY])
