@@ -9,6 +9,7 @@ import tideflats.billing.models
 import tideflats.boards.models
 import tideflats.community.models
 import tideflats.contacts.models
+import tideflats.core.media
 import tideflats.core.rate_limits
 import tideflats.documents.models
 import tideflats.notices.models

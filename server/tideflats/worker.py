@@ -16,6 +16,7 @@ from tideflats.core.context import AppContext
 from tideflats.core.database import CONNECTION_PARAMETERS
 from tideflats.core.jobs import Job, PeriodicJob
 from tideflats.core.port_time import get_current_time
+from tideflats.media import jobs as media_jobs
 from tideflats.notices import jobs as notices_jobs
 from tideflats.push import jobs as push_jobs
 from tideflats.vessels import jobs as vessels_jobs
@@ -28,7 +29,7 @@ logger = structlog.get_logger()
 
 
 def create_jobs() -> list[Job]:
-    modules = (account_deletion_jobs, auth_jobs, notices_jobs, push_jobs, vessels_jobs)
+    modules = (account_deletion_jobs, auth_jobs, media_jobs, notices_jobs, push_jobs, vessels_jobs)
     return [job for module in modules for job in module.create_jobs()]
 
 

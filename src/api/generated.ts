@@ -2960,7 +2960,7 @@ export type MapFeatureInput = {
 export type ShipPhoto = {
   id: string;
   vesselId: string;
-  /** Relative to the API, and valid for at least a day. */
+  /** Relative to the API. Valid for a day, or until `isHidden` changes. */
   url: string;
   thumbnailUrl: string;
   width: number;

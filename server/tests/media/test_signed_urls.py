@@ -5,8 +5,8 @@ import time_machine
 
 
 @pytest.fixture
-async def key(context):
-    return await context.media.save_file("tapes", "mp3", b"0123456789")
+async def key(context, db):
+    return await context.media.save_file(db, "tapes", "mp3", b"0123456789")
 
 
 @pytest.fixture
@@ -20,8 +20,8 @@ async def test_signed_url_serves_a_byte_range_without_a_session(client, url):
     assert (response.status_code, response.content) == (206, b"234")
 
 
-async def test_signature_is_valid_for_one_file_only(client, context, key, url):
-    other_key = await context.media.save_file("tapes", "mp3", b"other")
+async def test_signature_is_valid_for_one_file_only(client, context, db, key, url):
+    other_key = await context.media.save_file(db, "tapes", "mp3", b"other")
 
     assert (await client.get(url.replace(key, other_key))).status_code == 403
 

@@ -133,6 +133,35 @@ async def test_hidden_photo_is_listed_only_for_its_uploader(
     assert [row["isHidden"] for row in (await worker.get(photos_path)).json()] == [True]
 
 
+@pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])
+async def test_hiding_a_photo_ends_its_earlier_url(client, editor, photo, url_field):
+    await editor.post(f"/ship-photos/{photo['id']}/hide")
+
+    assert (await client.get(photo[url_field])).status_code == 403
+
+
+async def test_uploader_can_download_the_hidden_photo(worker, editor, photos_path, photo):
+    await editor.post(f"/ship-photos/{photo['id']}/hide")
+
+    [hidden_photo] = (await worker.get(photos_path)).json()
+
+    assert (await download_image(worker, hidden_photo["url"])).size == (60, 40)
+
+
+async def test_editor_can_download_the_hidden_photo(editor, photo):
+    await editor.post(f"/ship-photos/{photo['id']}/hide")
+
+    [item] = (await editor.get("/moderation/items")).json()["items"]
+
+    assert (await download_image(editor, item["photoUrl"])).size == (60, 40)
+
+
+async def test_deleting_a_photo_ends_its_url(client, worker, photo):
+    await worker.delete(f"/ship-photos/{photo['id']}")
+
+    assert (await client.get(photo["url"])).status_code == 404
+
+
 async def test_photo_of_a_deleted_account_is_not_listed(client, worker, db, photos_path, photo):
     (await db.get(User, worker.user.id)).deleted_at = get_current_time()
     await db.commit()

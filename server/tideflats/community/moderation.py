@@ -31,7 +31,7 @@ from tideflats.community.writing import delete_posts, delete_replies
 from tideflats.core.context import AppContext
 from tideflats.core.events import emit_resource_changed
 from tideflats.vessels.models import ShipPhotoRecord, VesselRecord
-from tideflats.vessels.photos.service import PHOTOS_TAG, delete_photo
+from tideflats.vessels.photos.service import PHOTOS_TAG, create_photo_url, delete_photo
 
 _IS_OPEN = ReportRecord.reviewed_at.is_(None)
 
@@ -109,7 +109,8 @@ async def list_items(
                 author_name=row.display_name or DEFAULT_AUTHOR_NAME,
                 title=row.title,
                 body=row.body,
-                photo_url=row.image_key and context.media.create_signed_url(row.image_key),
+                photo_url=row.image_key
+                and create_photo_url(context.media, row.image_key, is_hidden=row.is_hidden),
                 audience=row.audience,
                 created_at=row.created_at,
                 is_hidden=row.is_hidden,

@@ -24,8 +24,9 @@ class AppContext:
 
 
 def create_context(settings: Settings, services: "Services") -> AppContext:
-    media = MediaStorage(settings.media_directory, settings.secret_key)
-    return AppContext(settings, services, Database(settings), media)
+    database = Database(settings)
+    media = MediaStorage(settings.media_directory, settings.secret_key, database)
+    return AppContext(settings, services, database, media)
 
 
 async def get_context(request: Request) -> AppContext:

@@ -11,7 +11,7 @@ from tideflats.boards.service import MAX_DAYS_AHEAD
 from tideflats.core.database import acquire_transaction_lock
 from tideflats.core.errors import InvalidInputError, NotFoundError
 from tideflats.core.events import emit_resource_changed
-from tideflats.core.media import MediaStorage
+from tideflats.core.media import MediaStorage, UnusedMediaFile
 from tideflats.core.port_time import get_current_time, get_port_date
 from tideflats.core.tables.report import UploadReport
 from tideflats.tapes.audio import Recording
@@ -101,10 +101,12 @@ async def publish_tape(
         return result, None
 
     replaced_key = existing.audio_key if existing and recording else None
+    if replaced_key:
+        db.add(UnusedMediaFile(key=replaced_key))
     record = existing or TapeRecord(id=uuid.uuid4(), **columns)
     record.cues = [cue.model_dump(by_alias=False) for cue in cues]
     if recording:
-        record.audio_key = await media.save_file("tapes", recording.extension, recording.data)
+        record.audio_key = await media.save_file(db, "tapes", recording.extension, recording.data)
         record.duration_ms = duration_ms
         record.published_at = get_current_time()
     db.add(record)
@@ -117,5 +119,6 @@ async def delete_tape(db: AsyncSession, tape_id: uuid.UUID) -> TapeRecord:
     await acquire_transaction_lock(db, "tapes")
     record = await load_record(db, tape_id)
     await db.delete(record)
+    db.add(UnusedMediaFile(key=record.audio_key))
     await emit_resource_changed(db, TAPES_TAG)
     return record

@@ -116,8 +116,8 @@ class ShipPhotoRecord(Base):
     user_id: Mapped[UserForeignKey]
     # Makes a retried upload idempotent.
     upload_sha256: Mapped[str]
-    image_key: Mapped[str]
-    thumbnail_key: Mapped[str]
+    image_key: Mapped[str] = mapped_column(index=True)
+    thumbnail_key: Mapped[str] = mapped_column(index=True)
     width: Mapped[int]
     height: Mapped[int]
     is_hidden: Mapped[bool] = mapped_column(default=False)

@@ -166,7 +166,9 @@ class MapFeature(MapFeatureInput):
 class ShipPhoto(ApiModel):
     id: uuid.UUID
     vessel_id: uuid.UUID
-    url: str = Field(description="Relative to the API, and valid for at least a day.")
+    url: str = Field(
+        description="Relative to the API. Valid for a day, or until `isHidden` changes."
+    )
     thumbnail_url: str
     width: int
     height: int

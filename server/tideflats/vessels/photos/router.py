@@ -5,8 +5,10 @@ from fastapi import APIRouter, Request
 
 from tideflats.auth.dependencies import EDITOR_ONLY, CurrentUser, OptionalUser
 from tideflats.community.blocks import select_blocked_user_ids
+from tideflats.community.reports import MODERATION_TAG
 from tideflats.core.context import Context, DatabaseSession
 from tideflats.core.errors import ForbiddenError
+from tideflats.core.events import emit_resource_changed
 from tideflats.core.rate_limits import RateLimit, enforce_rate_limit
 from tideflats.core.uploads import BINARY_REQUEST_BODY, MEGABYTE, read_upload
 from tideflats.vessels.photos import service
@@ -53,6 +55,7 @@ async def upload_ship_photo(
 async def hide_ship_photo(db: DatabaseSession, photo_id: uuid.UUID) -> None:
     """Only its uploader still sees it. The moderation routes restore or remove it."""
     await service.hide_photo(db, photo_id)
+    await emit_resource_changed(db, MODERATION_TAG)
 
 
 @router.delete("/ship-photos/{photo_id}", status_code=204)

@@ -3,7 +3,7 @@ import hashlib
 import uuid
 from concurrent.futures import ThreadPoolExecutor
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tideflats.accounts.models import User
@@ -32,14 +32,30 @@ _PHOTOS_QUERY = (
 )
 
 
+def create_photo_url(media: MediaStorage, key: str, *, is_hidden: bool) -> str:
+    """Hiding a photo ends the URLs that anyone had. Its uploader and editors get new ones."""
+    return media.create_signed_url(key, state=_get_file_state(is_hidden=is_hidden))
+
+
+async def load_file_state(db: AsyncSession, key: str) -> str:
+    """Return the state that a URL of the photo file `key` must be signed for."""
+    has_key = (ShipPhotoRecord.image_key == key) | (ShipPhotoRecord.thumbnail_key == key)
+    record = await _load_matching_record(db, has_key)
+    return _get_file_state(is_hidden=record.is_hidden)
+
+
+def _get_file_state(*, is_hidden: bool) -> str:
+    return "hidden" if is_hidden else "shown"
+
+
 def convert_photo(
     media: MediaStorage, record: ShipPhotoRecord, viewer_id: uuid.UUID | None
 ) -> ShipPhoto:
     return ShipPhoto(
         id=record.id,
         vessel_id=record.vessel_id,
-        url=media.create_signed_url(record.image_key),
-        thumbnail_url=media.create_signed_url(record.thumbnail_key),
+        url=create_photo_url(media, record.image_key, is_hidden=record.is_hidden),
+        thumbnail_url=create_photo_url(media, record.thumbnail_key, is_hidden=record.is_hidden),
         width=record.width,
         height=record.height,
         created_at=record.created_at,
@@ -49,7 +65,13 @@ def convert_photo(
 
 
 async def load_photo_record(db: AsyncSession, photo_id: uuid.UUID) -> ShipPhotoRecord:
-    record = await db.scalar(_PHOTOS_QUERY.where(ShipPhotoRecord.id == photo_id))
+    return await _load_matching_record(db, ShipPhotoRecord.id == photo_id)
+
+
+async def _load_matching_record(
+    db: AsyncSession, condition: ColumnElement[bool]
+) -> ShipPhotoRecord:
+    record = await db.scalar(_PHOTOS_QUERY.where(condition))
     if record is None:
         raise NotFoundError("This photo was deleted.")
     return record
@@ -80,8 +102,8 @@ async def add_photo(
         return existing
     record = ShipPhotoRecord(
         **identity,
-        image_key=await media.save_file(MEDIA_CATEGORY, "jpg", photo.image),
-        thumbnail_key=await media.save_file(MEDIA_CATEGORY, "jpg", photo.thumbnail),
+        image_key=await media.save_file(db, MEDIA_CATEGORY, "jpg", photo.image),
+        thumbnail_key=await media.save_file(db, MEDIA_CATEGORY, "jpg", photo.thumbnail),
         width=photo.width,
         height=photo.height,
     )
