@@ -22,7 +22,7 @@ from tideflats.community.router import router as community_router
 from tideflats.contacts.router import router as contacts_router
 from tideflats.core.context import create_context
 from tideflats.core.errors import ERROR_RESPONSES, register_error_handlers
-from tideflats.core.middleware import AccessLogMiddleware, ErrorBodyMiddleware
+from tideflats.core.middleware import AccessLogMiddleware, ErrorBodyMiddleware, NoStoreMiddleware
 from tideflats.core.settings import Settings
 from tideflats.core.uploads import MAX_JSON_BYTES
 from tideflats.documents.router import router as documents_router
@@ -107,6 +107,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     # The last one added runs first. A route raises the body limit with `max_body_size`.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BYTES)
     app.add_middleware(ErrorBodyMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

@@ -4,6 +4,7 @@ import time
 from dataclasses import dataclass
 
 import structlog
+from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -52,6 +53,21 @@ class ErrorBodyMiddleware:
                 response = InternalError("Something went wrong on our side. Try again.")
                 await response.create_response()(scope, receive, send)
             raise
+
+
+@dataclass
+class NoStoreMiddleware:
+    """Keeps responses out of HTTP caches, which outlive a sign-out, unless a route allows it."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_default(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_default if scope["type"] == "http" else send)
 
 
 @dataclass
