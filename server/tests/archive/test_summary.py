@@ -26,7 +26,7 @@ async def test_terminals_sum_headcounts_largest_first(worker, publish_board):
 
 
 async def test_spellings_of_one_ship_count_once(worker, publish_board):
-    await publish_board({"vesselName": "EVER KESTREL"}, {"vesselName": "Ever Kestrel"}, {})
+    await publish_board({"vesselName": "EVER KESTREL"}, {"vesselName": "M/V Ever Kestrel"}, {})
 
     assert (await get_summary(worker))["board"]["ships"] == [
         {"name": "EVER KESTREL", "terminalIds": ["husky"], "headcount": 20}

@@ -58,6 +58,13 @@ async def test_final_board_shows_its_changes_from_the_early_board(publish, get_l
     assert board["earlyHeadcount"] == 60
 
 
+async def test_line_pairs_with_another_spelling_of_its_ship(publish, get_latest):
+    await publish(build_job(vesselName="M/V Ever Kestrel"), kind="early")
+    await publish(build_job(vesselName="EVER KESTREL"))
+
+    assert [job["isNew"] for job in (await get_latest())["jobs"]] == [False]
+
+
 async def test_repeated_lines_pair_with_their_own_counterparts(publish, get_latest):
     rail, yard = build_job(note="Rail", headcount=4), build_job(note="Yard", headcount=9)
     await publish(rail, yard, kind="early")

@@ -215,4 +215,6 @@ async def test_row_with_an_undecided_eta_is_skipped(upload_rows, list_calls):
 async def test_schedule_past_the_call_limit_is_refused(upload_rows):
     response = await upload_rows(*[STAR] * 5001)
 
-    assert response.json()["message"] == "A schedule holds at most 5,000 calls. Split it up."
+    assert response.json()["message"] == (
+        "A schedule holds at most 5,000 calls. Leave out the calls that are furthest ahead."
+    )

@@ -17,7 +17,7 @@ from tideflats.archive.schemas import (
 )
 from tideflats.boards.models import BoardRecord, JobRecord
 from tideflats.core.enums import DispatchSession
-from tideflats.core.text import normalize_name
+from tideflats.vessels.names import normalize_vessel_name
 
 
 async def load_summary(
@@ -64,7 +64,7 @@ def _sum_by_ship(jobs: list[JobRecord]) -> list[ShipTotal]:
     for job in jobs:
         if job.vessel_name:
             ship = ships.setdefault(
-                normalize_name(job.vessel_name),
+                normalize_vessel_name(job.vessel_name),
                 ShipTotal(name=job.vessel_name, terminal_ids=[], headcount=0),
             )
             ship.headcount += job.headcount

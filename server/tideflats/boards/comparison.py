@@ -7,6 +7,7 @@ from typing import TypeVar
 from tideflats.boards.models import BoardRecord
 from tideflats.boards.schemas import Board, Job, JobChange, JobChangeType, JobContent
 from tideflats.core.text import normalize_name
+from tideflats.vessels.names import normalize_vessel_name
 
 AnyJob = TypeVar("AnyJob", bound=JobContent)
 
@@ -41,7 +42,7 @@ def match_jobs(
 
 
 def _get_job_key(job: JobContent) -> tuple[str, str, str, str]:
-    vessel_key = normalize_name(job.vessel_name or "")
+    vessel_key = normalize_vessel_name(job.vessel_name or "")
     return job.terminal_id, vessel_key, job.job_code or normalize_name(job.title), job.start_time
 
 

@@ -17,6 +17,8 @@ from tideflats.vessels.schemas import MAX_CALL_DURATION, MAX_LABEL_LENGTH, check
 
 MAX_CALL_COUNT = 5_000
 MAX_CALLS_PER_VESSEL = 200
+# Not "split it": each upload cancels the coming calls that it lacks.
+TOO_LONG_ADVICE = "Leave out the calls that are furthest ahead."
 
 SCHEDULE_COLUMNS = (
     Column("harbor", ("harbour", "port")),
@@ -58,7 +60,9 @@ def parse_schedule(
     """Return each ship's calls in time order, keyed by normalised name, without repeats."""
     port_rows = [row for row in rows if _is_port_call(row, terminals)]
     if len(port_rows) > MAX_CALL_COUNT:
-        raise InvalidInputError(f"A schedule holds at most {MAX_CALL_COUNT:,} calls. Split it up.")
+        raise InvalidInputError(
+            f"A schedule holds at most {MAX_CALL_COUNT:,} calls. {TOO_LONG_ADVICE}"
+        )
     calls = [call for row in port_rows if (call := _parse_row(row, terminals, report))]
     if not calls and not report.error_count:
         report.add_error(None, "This file has no Tacoma calls and no cruise calls.")
@@ -69,7 +73,7 @@ def parse_schedule(
         _append_or_merge(vessel_calls, call)
         if len(vessel_calls) > MAX_CALLS_PER_VESSEL:
             raise InvalidInputError(
-                f"{call.vessel_name} has more than {MAX_CALLS_PER_VESSEL} calls. Split the file up."
+                f"{call.vessel_name} has more than {MAX_CALLS_PER_VESSEL} calls. {TOO_LONG_ADVICE}"
             )
     return calls_by_vessel
 
