@@ -106,6 +106,14 @@ test('undo fails once the shift is a tombstone', async () => {
   expect(await phone.dispatch(undoDeleteShift(shift.id))).toBe(false);
 });
 
+test('undo fails once another shift has been saved', async () => {
+  await phone.dispatch(deleteShift(shift.id));
+
+  await phone.saveShifts(createShift());
+
+  expect(await phone.dispatch(undoDeleteShift(shift.id))).toBe(false);
+});
+
 test('a save over a tombstone is refused', async () => {
   await phone.deleteShift(shift.id);
 

@@ -71,12 +71,18 @@ function editRecords(edit: (transaction: SqlExecutor) => Promise<RecordsChange>)
   };
 }
 
+/**
+ * Also commits the pending deletions. Otherwise another phone could get a deleted shift beside its
+ * identical replacement and delete the replacement as a copy, which would leave neither.
+ */
 export function saveShifts(
   shifts: readonly Shift[],
   onProgress?: (fraction: number) => void,
 ): RecordsEdit {
   return editRecords(async (transaction) => {
     await writeRecords(transaction, 'shift', shifts, onProgress);
+    const { pendingDeletionIds } = await readPendingChanges(transaction);
+    await writeTombstones(transaction, pendingDeletionIds);
     return { shifts };
   });
 }
