@@ -278,3 +278,13 @@
     gap: 16px;
   }
 }
+
+@media (width < 520px) {
+  :is(.page-header > .row, .toolbar, .hero-text .row) > * {
+    flex-grow: 1;
+  }
+
+  .page-header > .row {
+    width: 100%;
+  }
+}

@@ -168,37 +168,6 @@ button.list-row[aria-current='true'] {
   background: currentColor;
 }
 
-.banner {
-  display: flex;
-  gap: 10px;
-  padding: 12px 16px;
-  border-radius: var(--radius-control);
-  background: var(--tone-subtle);
-  color: var(--tone);
-  font-size: 0.875rem;
-  font-weight: 500;
-}
-
-.banner > svg {
-  margin-top: 1px;
-}
-
-.banner ul {
-  display: grid;
-  gap: 2px;
-  max-height: 220px;
-  margin-top: 4px;
-  padding: 0;
-  overflow-y: auto;
-  list-style: none;
-}
-
-.banner-action {
-  margin: -12px -16px;
-  padding: 12px 16px;
-  font-weight: 700;
-}
-
 .summary-card {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -224,35 +193,6 @@ button.list-row[aria-current='true'] {
   border-left: var(--outline);
 }
 
-.empty-state {
-  display: grid;
-  justify-items: center;
-  gap: 8px;
-  padding: 56px 16px;
-  text-align: center;
-}
-
-.empty-state h2 {
-  font-size: 1.25rem;
-}
-
-.empty-state p {
-  max-width: 420px;
-  margin-bottom: 8px;
-  overflow-wrap: anywhere;
-}
-
-.empty-state-icon {
-  display: grid;
-  place-content: center;
-  width: 72px;
-  height: 72px;
-  margin-bottom: 8px;
-  border-radius: 20px;
-  background: var(--accent-subtle);
-  color: var(--accent);
-}
-
 .prompt-card {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -265,102 +205,4 @@ button.list-row[aria-current='true'] {
 
 .prompt-card p.muted {
   margin-top: 6px;
-}
-
-.skeleton > * {
-  animation: pulse 0.9s ease-in-out infinite alternate;
-}
-
-.skeleton-lines {
-  width: 45%;
-  height: 30px;
-  border-top: 12px solid var(--surface-raised);
-  border-bottom: 8px solid var(--surface-raised);
-  border-radius: 4px;
-}
-
-@keyframes pulse {
-  to {
-    opacity: 0.45;
-  }
-}
-
-.dialog {
-  width: 580px;
-  max-width: calc(100vw - 24px);
-  max-height: calc(100dvh - 24px);
-  padding: 0;
-  border: var(--outline);
-  border-radius: 20px;
-  background: var(--background);
-  color: inherit;
-  box-shadow: 0 24px 64px var(--shadow);
-  overscroll-behavior: contain;
-}
-
-.dialog::backdrop {
-  background: var(--backdrop);
-}
-
-.dialog[data-size='small'] {
-  width: 440px;
-}
-
-.dialog[data-size='drawer'] {
-  width: 300px;
-  height: 100dvh;
-  max-height: none;
-  margin: 0;
-  border-radius: 0;
-}
-
-.dialog-header {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 8px;
-  min-height: 68px;
-  padding: 12px 12px 4px 24px;
-}
-
-.dialog-header h2 {
-  min-width: 0;
-  font-size: 1.25rem;
-  line-height: 1.3;
-}
-
-.dialog-body {
-  display: flex;
-  flex-direction: column;
-  gap: 16px;
-  padding: 4px 24px 24px;
-}
-
-.dialog[data-size='drawer'] .dialog-body {
-  padding-inline: 12px;
-}
-
-.toast-region {
-  position: fixed;
-  z-index: 30;
-  inset: auto 16px 24px;
-  display: flex;
-  justify-content: center;
-  pointer-events: none;
-}
-
-.toast {
-  display: flex;
-  align-items: center;
-  gap: 10px;
-  padding: 12px 18px;
-  border-radius: var(--radius-card);
-  background: var(--text);
-  color: var(--background);
-  box-shadow: 0 8px 32px var(--shadow);
-  font-weight: 600;
-}
-
-.banner a {
-  color: inherit;
 }
