@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { api, type Board, type DispatchSession } from 'src/api/generated';
 import type { QueryState } from 'src/api/queryState';
@@ -10,6 +10,7 @@ import type { PlainDate } from 'src/utils/plainDate';
 import { getPortDate } from 'src/utils/portTime';
 
 import { getCurrentDispatches } from './dispatchSchedule';
+import { useBoardChoice } from './useBoardChoice';
 
 type BoardQuery = QueryState<Board | null>;
 
@@ -30,12 +31,6 @@ function useCurrentBoard(
   return isAhead
     ? { query: datedQuery, date: dispatchDate, latestDate }
     : { query: latestQuery, date: latestDate, latestDate };
-}
-
-interface BoardChoice {
-  session: DispatchSession;
-  /** Null follows the session's current board. */
-  date: PlainDate | null;
 }
 
 export interface DispatchBoard {
@@ -63,12 +58,7 @@ export function useDispatchBoard(): DispatchBoard {
     Night: useCurrentBoard('Night', current.dates.Night),
   };
 
-  // A choice lapses with the dispatch it was made in: an app left open shows the next one.
-  const dispatchKey = `${current.session} ${current.dates[current.session] ?? today}`;
-  const [choice, setChoice] = useState<BoardChoice & { dispatchKey: string }>();
-  const { session, date: chosenDate }: BoardChoice =
-    choice?.dispatchKey === dispatchKey ? choice : { session: current.session, date: null };
-
+  const [{ session, date: chosenDate }, setChoice] = useBoardChoice(current, today);
   const { query: currentQuery, date: currentDate = today, latestDate = today } = boards[session];
   const date = chosenDate ?? currentDate;
   const isCurrent = date === currentDate;
@@ -84,9 +74,7 @@ export function useDispatchBoard(): DispatchBoard {
     maxDate: latestDate > today ? latestDate : today,
     query: isCurrent ? currentQuery : chosenQuery,
     currentBoards: Object.values(boards).flatMap(({ query }) => query.currentData ?? []),
-    selectSession: (newSession) =>
-      setChoice({ dispatchKey, session: newSession, date: chosenDate }),
-    selectDate: (newDate) =>
-      setChoice({ dispatchKey, session, date: newDate === currentDate ? null : newDate }),
+    selectSession: (newSession) => setChoice({ session: newSession, date: chosenDate }),
+    selectDate: (newDate) => setChoice({ session, date: newDate === currentDate ? null : newDate }),
   };
 }

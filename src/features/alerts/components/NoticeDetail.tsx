@@ -12,20 +12,15 @@ import { Text } from 'src/components/Text';
 import { IconTile } from 'src/components/Tile';
 import { useAppDispatch } from 'src/hooks/redux';
 import { useNow } from 'src/hooks/useNow';
-import { spacing, type Tone } from 'src/theme/tokens';
+import { spacing } from 'src/theme/tokens';
 import { formatPortDateTime } from 'src/utils/portTime';
 import { joinDetails } from 'src/utils/text';
 
-import { formatValidity, getNoticeStatus, type NoticeStatus } from '../noticeTiming';
+import { NOTICE_STATUS_PILLS } from '../noticeLabels';
+import { formatValidity, getNoticeStatus } from '../noticeTiming';
 import { markNoticesRead } from '../readNotices';
 import { useNoticeTerminalName } from '../useNoticeTerminalName';
 import { NoticeKindTile } from './NoticeKindTile';
-
-const STATUS_PILLS: Record<NoticeStatus, { label: string; tone: Tone }> = {
-  upcoming: { label: 'Coming up', tone: 'accent' },
-  active: { label: 'In effect', tone: 'success' },
-  expired: { label: 'Expired', tone: 'neutral' },
-};
 
 export function NoticeDetail({ notice }: { notice: Notice }): ReactNode {
   const dispatch = useAppDispatch();
@@ -43,7 +38,7 @@ export function NoticeDetail({ notice }: { notice: Notice }): ReactNode {
         <Column gap="md">
           <Row justify="space-between">
             <NoticeKindTile kind={notice.kind} isExpired={status === 'expired'} />
-            {validity !== null && <Pill hasDot {...STATUS_PILLS[status]} />}
+            {validity !== null && <Pill hasDot {...NOTICE_STATUS_PILLS[status]} />}
           </Row>
           <Column gap="xs">
             <Text role="heading" variant="title" selectable>

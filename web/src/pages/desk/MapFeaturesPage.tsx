@@ -8,6 +8,7 @@ import {
   useListMapFeaturesQuery,
   useUpdateMapFeatureMutation,
 } from 'src/api/generated';
+import { FEATURE_KINDS, FEATURE_LABELS } from 'src/features/map/mapItems';
 import {
   defineCheckbox,
   defineSelect,
@@ -15,15 +16,17 @@ import {
   type FieldDefinitions,
 } from 'web/components/forms/fields';
 import { Page } from 'web/components/Page';
-import { createOptions } from 'web/components/SegmentedControl';
 import { formatPosition, POSITION_FIELDS } from 'web/features/resources/commonFields';
 import { ResourceTable } from 'web/features/resources/ResourceTable';
 
-const KIND_LABELS = { berth: 'Berth', anchorage: 'Anchorage', hall: 'Hall' };
+const KIND_OPTIONS = FEATURE_KINDS.map((kind) => ({
+  value: kind,
+  label: FEATURE_LABELS[kind].singular,
+}));
 
 const fields: FieldDefinitions<MapFeatureInput> = {
   name: defineText('Name', { isHalfWidth: true }),
-  kind: defineSelect('Layer', createOptions(KIND_LABELS)),
+  kind: defineSelect('Layer', KIND_OPTIONS),
   ...POSITION_FIELDS,
   isApproximate: defineCheckbox('The position is approximate', { hint: 'The map says so.' }),
 };
@@ -45,7 +48,7 @@ export function MapFeaturesPage(): ReactNode {
         getName={({ name }) => name}
         columns={[
           { header: 'Name', getText: ({ name }) => name, format: 'long' },
-          { header: 'Layer', getText: ({ kind }) => KIND_LABELS[kind] },
+          { header: 'Layer', getText: ({ kind }) => FEATURE_LABELS[kind].singular },
           { header: 'Position', getText: formatPosition },
           { header: 'Accuracy', getText: (row) => (row.isApproximate ? 'Approximate' : 'Exact') },
         ]}

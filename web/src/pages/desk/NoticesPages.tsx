@@ -9,7 +9,7 @@ import {
   useListNoticesQuery,
   useUpdateNoticeMutation,
 } from 'src/api/generated';
-import { NOTICE_KIND_LABELS } from 'src/features/alerts/noticeLabels';
+import { NOTICE_KIND_LABELS, NOTICE_STATUS_PILLS } from 'src/features/alerts/noticeLabels';
 import { formatValidity, getNoticeStatus } from 'src/features/alerts/noticeTiming';
 import { formatPortDateTime } from 'src/utils/portTime';
 import type { TableColumn } from 'web/components/DataTable';
@@ -26,7 +26,7 @@ import { Page } from 'web/components/Page';
 import { createOptions } from 'web/components/SegmentedControl';
 import { useAccount } from 'web/features/auth/account';
 import { defineTerminalField } from 'web/features/resources/commonFields';
-import { NOTICE_STATUS_LABELS, NoticeStatusPill } from 'web/features/resources/NoticeStatusPill';
+import { NoticeStatusPill } from 'web/features/resources/NoticeStatusPill';
 import { ResourceTable } from 'web/features/resources/ResourceTable';
 import { useNow } from 'web/hooks/useNow';
 
@@ -101,7 +101,7 @@ function NoticeTable({ noun, fields }: NoticeTableProps): ReactNode {
         { header: 'When', getText: (notice) => formatValidity(notice, nowMs), format: 'long' },
         {
           header: 'Status',
-          getText: (notice) => NOTICE_STATUS_LABELS[getNoticeStatus(notice, nowMs)],
+          getText: (notice) => NOTICE_STATUS_PILLS[getNoticeStatus(notice, nowMs)].label,
           render: (notice) => <NoticeStatusPill status={getNoticeStatus(notice, nowMs)} />,
         },
       ]}

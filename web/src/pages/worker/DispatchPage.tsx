@@ -1,13 +1,10 @@
 import { ClipboardList } from 'lucide-react';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import {
-  type DispatchSession,
-  useGetBoardByDateQuery,
-  useGetLatestBoardQuery,
-} from 'src/api/generated';
+import { useGetBoardByDateQuery, useGetLatestBoardQuery } from 'src/api/generated';
 import { getCurrentDispatches } from 'src/features/dispatch/dispatchSchedule';
-import { formatLongDate, type PlainDate } from 'src/utils/plainDate';
+import { useBoardChoice } from 'src/features/dispatch/useBoardChoice';
+import { formatLongDate } from 'src/utils/plainDate';
 import { getPortDate } from 'src/utils/portTime';
 import { EmptyState } from 'web/components/EmptyState';
 import { Page } from 'web/components/Page';
@@ -25,9 +22,7 @@ export function DispatchPage(): ReactNode {
   const nowMs = useNow();
   const today = getPortDate(nowMs);
   const current = getCurrentDispatches(referenceData.dispatchSchedule, nowMs);
-  const [chosenSession, setChosenSession] = useState<DispatchSession>();
-  const [chosenDate, setChosenDate] = useState<PlainDate>();
-  const session = chosenSession ?? current.session;
+  const [{ session, date: chosenDate }, setChoice] = useBoardChoice(current, today);
 
   const latestQueries = {
     Day: useGetLatestBoardQuery({ session: 'Day' }),
@@ -47,7 +42,7 @@ export function DispatchPage(): ReactNode {
   return (
     <Page
       title="Dispatch"
-      description={`${session} board for ${formatLongDate(date)}. Pay is an estimate, before taxes.`}
+      description={`${session} board for ${formatLongDate(date)}. Pay is an estimate at the full base rate, before taxes.`}
     >
       <div className="split">
         <div className="stack sticky-panel">
@@ -56,12 +51,14 @@ export function DispatchPage(): ReactNode {
               label="Dispatch"
               options={SESSION_OPTIONS}
               value={session}
-              onChange={setChosenSession}
+              onChange={(newSession) => setChoice({ session: newSession, date: chosenDate })}
             />
             <DayStepper
               date={date}
               maxDate={latestDate > today ? latestDate : today}
-              onChange={(newDate) => setChosenDate(newDate === defaultDate ? undefined : newDate)}
+              onChange={(newDate) =>
+                setChoice({ session, date: newDate === defaultDate ? null : newDate })
+              }
             />
           </div>
           <CountdownCard board={boardQuery.currentData} knownBoards={knownBoards} />
