@@ -1,4 +1,5 @@
 import type { Shift } from 'src/features/records/types';
+import { getPortDate } from 'src/utils/portTime';
 
 import { createCloudCopy, PASSPHRASE, pressButton, typeNewPassphrase } from '../support/backup';
 import { pickCsvFile } from '../support/timebook';
@@ -28,9 +29,9 @@ async function unlockTimebook(website, passphrase = PASSPHRASE) {
   await website.clickButton('Unlock');
 }
 
-async function openLockedTimebook(website, server) {
+async function openLockedTimebook(website, server, shifts = [SHIFT]) {
   const session = await website.openSignedIn('/');
-  await createCloudCopy(server, session, [SHIFT]);
+  await createCloudCopy(server, session, shifts);
   await website.open('/my/timebook');
   return session;
 }
@@ -84,6 +85,25 @@ test('a rate changed on the desk reprices the app’s open timebook', async ({
   await website.clickButton('Save');
 
   await expect(page.getByRole('button', { name: /Boom tender.*\$418\.00/ })).toBeVisible();
+});
+
+test('a week’s total says when a shift has no rate', async ({ website, server }) => {
+  const unratedShift = { ...SHIFT, id: crypto.randomUUID(), date: '2026-09-16', jobCode: 'NONE' };
+  await openLockedTimebook(website, server, [SHIFT, unratedShift]);
+
+  await unlockTimebook(website);
+
+  await expect(website.page.getByText('16 h · $470.80 · 1 with no rate')).toBeVisible();
+});
+
+test('one shift is counted in the singular', async ({ website, server }) => {
+  await openLockedTimebook(website, server, [{ ...SHIFT, date: getPortDate(Date.now()) }]);
+
+  await unlockTimebook(website);
+
+  await expect(website.page.getByLabel('This pay week').getByRole('term').first()).toHaveText(
+    'Shift',
+  );
 });
 
 test('a wrong passphrase is refused beside the field', async ({ website, server }) => {

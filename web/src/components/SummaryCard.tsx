@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { formatInteger } from 'src/utils/text';
+
 interface SummaryCardProps {
   label: string;
   badge?: ReactNode;
@@ -28,7 +30,16 @@ export function SummaryCard({
   );
 }
 
-export function SummaryBar({ items }: { items: { label: string; value: string }[] }): ReactNode {
+interface SummaryBarItem {
+  label: string;
+  value: string;
+}
+
+export function createCountItem(count: number, singularLabel: string): SummaryBarItem {
+  return { label: count === 1 ? singularLabel : `${singularLabel}s`, value: formatInteger(count) };
+}
+
+export function SummaryBar({ items }: { items: SummaryBarItem[] }): ReactNode {
   return (
     <dl className="summary-bar">
       {items.map(({ label, value }) => (

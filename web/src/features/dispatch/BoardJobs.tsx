@@ -7,22 +7,19 @@ import { calculateJobPay, convertJobToShift } from 'src/features/dispatch/jobPay
 import { formatMoney } from 'src/utils/money';
 import { formatClockTime } from 'src/utils/portTime';
 import { formatShipName } from 'src/utils/shipName';
-import { formatCount, formatInteger, formatSignedInteger, joinDetails } from 'src/utils/text';
+import { formatCount, formatSignedInteger, joinDetails } from 'src/utils/text';
 import { EmptyState } from 'web/components/EmptyState';
 import { ListRow } from 'web/components/ListRow';
 import { Section } from 'web/components/Page';
 import { Pill, TerminalLabel } from 'web/components/Pill';
-import { SummaryBar } from 'web/components/SummaryCard';
+import { createCountItem, SummaryBar } from 'web/components/SummaryCard';
 import { useAccount } from 'web/features/auth/account';
 
 import { JobDialog } from './JobDialog';
 
 export function BoardTotalsBar({ board }: { board: Board }): ReactNode {
   const { headcount, shipCount, changeSinceEarly } = calculateBoardTotals(board);
-  const items = [
-    { label: 'Jobs', value: formatInteger(headcount) },
-    { label: 'Ships', value: String(shipCount) },
-  ];
+  const items = [createCountItem(headcount, 'Job'), createCountItem(shipCount, 'Ship')];
   if (changeSinceEarly !== null) {
     items.push({ label: 'Since early', value: formatSignedInteger(changeSinceEarly) });
   }

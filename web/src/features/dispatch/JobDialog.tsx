@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { Board, Job } from 'src/api/generated';
 import { calculateJobPay, convertJobToShift } from 'src/features/dispatch/jobPay';
+import { formatPayAmount } from 'src/features/timebook/formatTotals';
 import { formatHoursWithUnit } from 'src/utils/hours';
 import { formatMoney } from 'src/utils/money';
 import { formatDate } from 'src/utils/plainDate';
@@ -33,7 +34,7 @@ export function JobDialog({ board, job, onClose }: JobDialogProps): ReactNode {
       <SummaryCard
         label="Estimated pay"
         badge={<Pill tone="accent">{shift.shiftType}</Pill>}
-        figure={pay ? formatMoney(pay.grossCents) : 'No rate'}
+        figure={formatPayAmount(pay?.grossCents)}
         caption={joinDetails(
           formatDate(board.date),
           pay ? 'before taxes' : 'not in the pay tables',

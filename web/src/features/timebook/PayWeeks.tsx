@@ -2,17 +2,18 @@ import type { ReactNode } from 'react';
 
 import { formatDateRange, getPayPeriod } from 'src/features/pay/payPeriods';
 import { getJobTitle } from 'src/features/pay/payTables';
+import { formatPayAmount, formatTotals } from 'src/features/timebook/formatTotals';
 import { groupIntoPayWeeks } from 'src/features/timebook/payWeeks';
 import { filterByDateRange, type PricedShift, sumShifts } from 'src/features/timebook/pricedShifts';
-import { formatHours, formatHoursWithUnit, formatShiftHours } from 'src/utils/hours';
+import { formatHours, formatShiftHours } from 'src/utils/hours';
 import { formatMoney } from 'src/utils/money';
 import { formatDate, formatShortWeekday, getDayOfMonth } from 'src/utils/plainDate';
 import { formatShipName } from 'src/utils/shipName';
-import { joinDetails } from 'src/utils/text';
+import { formatCount, joinDetails } from 'src/utils/text';
 import { ListRow } from 'web/components/ListRow';
 import { Section } from 'web/components/Page';
 import { Pill } from 'web/components/Pill';
-import { SummaryBar, SummaryCard } from 'web/components/SummaryCard';
+import { createCountItem, SummaryBar, SummaryCard } from 'web/components/SummaryCard';
 import { useAccount } from 'web/features/auth/account';
 import { useToday } from 'web/hooks/useNow';
 
@@ -37,12 +38,18 @@ export function PayWeeks({ pricedShifts, year }: PayWeeksProps): ReactNode {
     <div className="split">
       <div className="stack sticky-panel">
         <SummaryCard
-          label={`This pay week · paid ${formatDate(currentPeriod.payday)}`}
+          label="This pay week"
           figure={formatMoney(currentTotals.grossCents)}
+          caption={joinDetails(
+            'Estimated gross',
+            `paid ${formatDate(currentPeriod.payday)}`,
+            currentTotals.unratedShiftCount > 0 &&
+              `${formatCount(currentTotals.unratedShiftCount, 'shift')} with no rate`,
+          )}
         >
           <SummaryBar
             items={[
-              { label: 'Shifts', value: String(currentTotals.shiftCount) },
+              createCountItem(currentTotals.shiftCount, 'Shift'),
               { label: 'Hours', value: formatHours(currentTotals.minutes) },
               { label: 'Overtime', value: formatHours(currentTotals.otMinutes) },
             ]}
@@ -56,10 +63,7 @@ export function PayWeeks({ pricedShifts, year }: PayWeeksProps): ReactNode {
           <Section
             key={period.start}
             title={formatDateRange(period, today)}
-            detail={joinDetails(
-              formatHoursWithUnit(totals.minutes + totals.otMinutes),
-              formatMoney(totals.grossCents),
-            )}
+            detail={formatTotals(totals)}
           >
             <div className="card list">
               {weekShifts.map((pricedShift) => (
@@ -96,7 +100,7 @@ function ShiftRow({ shift, pay }: PricedShift): ReactNode {
         shift.vesselName && formatShipName(shift.vesselName),
         shift.notes,
       )}
-      trailing={pay ? formatMoney(pay.grossCents) : 'No rate'}
+      trailing={formatPayAmount(pay?.grossCents)}
       detail={formatShiftHours(shift.minutes, shift.otMinutes)}
     />
   );
