@@ -150,6 +150,18 @@ test('a failed save keeps what was typed', async ({ website }) => {
   await expect(website.page.getByLabel('Title')).toHaveValue('Kept title');
 });
 
+test('a form stays open while it is being saved', async ({ website }) => {
+  await website.openAsEditor('/desk/announcements');
+  await website.clickButton('Add announcement');
+  await website.fillForm({ Title: 'Slow save' });
+  await website.page.route('**/notices?*', () => undefined);
+  await website.clickButton('Publish');
+
+  await website.clickButton('Close');
+
+  await expect(website.page.getByRole('dialog')).toHaveAccessibleName('Add announcement');
+});
+
 test('Escape asks before discarding an edited form', async ({ website }) => {
   await website.openAsEditor('/desk/documents');
   await website.clickButton('Add document');
@@ -171,6 +183,27 @@ test('one yearly raise reaches a code’s rates', async ({ website }) => {
   await website.page.getByRole('link', { name: 'Rates of STRAD' }).click();
 
   await expect(website.page.getByRole('row', { name: 'Jul 3, 2060 $62.85 $5.80' })).toBeVisible();
+});
+
+test('renaming a job code keeps a rate added while the form was open', async ({
+  website,
+  server,
+}) => {
+  const { token } = await website.openAsEditor('/desk/job-codes');
+  const fetchJobCode = async () =>
+    (await server.sendRequest('GET', '/reference-data', { token })).jobCodes.find(
+      ({ code }) => code === 'LINES',
+    );
+  await website.clickButton('Edit LINES');
+  const { code, rates, ...details } = await fetchJobCode();
+  const newRate = { ...rates[0], effectiveFrom: '2021-01-02', baseRateCents: 4000 };
+  const body = { ...details, title: 'Linesman', rates: [newRate, ...rates] };
+  await server.sendRequest('PUT', `/job-codes/${code}`, { token, body });
+  await website.page.getByText('Linesman').waitFor();
+
+  await submitForm(website, { Title: 'Line handler' });
+
+  expect((await fetchJobCode()).rates).toContainEqual(newRate);
 });
 
 test('a job code can be retired but not deleted', async ({ website }) => {

@@ -28,11 +28,13 @@ export function ConfirmDialog({
   const { isWorking, error, runAction } = useAsyncAction();
 
   return (
-    <Dialog title={title} size="small" onClose={onCancel}>
+    <Dialog title={title} size="small" onClose={() => !isWorking && onCancel()}>
       <p className="muted">{message}</p>
       <ErrorBanner error={error} />
       <div className="row end">
-        <Button onClick={onCancel}>{cancelLabel}</Button>
+        <Button disabled={isWorking} onClick={onCancel}>
+          {cancelLabel}
+        </Button>
         <Button
           variant="danger"
           isWorking={isWorking}

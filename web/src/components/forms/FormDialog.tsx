@@ -62,7 +62,12 @@ export function FormDialog<Values extends object>({
     }
   }
 
-  const requestClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
+  function requestClose(): void {
+    // A request cannot be taken back, and its result needs this dialog.
+    if (isSubmitting) return;
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
 
   return (
     <Dialog title={title} onClose={requestClose}>
@@ -73,7 +78,9 @@ export function FormDialog<Values extends object>({
         ))}
         <ErrorBanner error={submitError} />
         <div className="row end">
-          <Button onClick={requestClose}>Cancel</Button>
+          <Button disabled={isSubmitting} onClick={requestClose}>
+            Cancel
+          </Button>
           <Button
             type="submit"
             variant={isDestructive ? 'danger' : 'primary'}

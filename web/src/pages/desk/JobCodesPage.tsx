@@ -132,8 +132,11 @@ export function JobCodesPage(): ReactNode {
         }}
         update={{
           fields: updateFields,
-          save: (values, { code, rates }) =>
-            updateJobCode({ code, jobCodeUpdate: { ...values, rates } }),
+          save(values, editedRow) {
+            // The route replaces the rates too, and they can have changed since the form opened.
+            const { code, rates } = tables.jobCodesByCode.get(editedRow.code) ?? editedRow;
+            return updateJobCode({ code, jobCodeUpdate: { ...values, rates } });
+          },
         }}
       />
       {isRaising && <RaiseDialog onClose={() => setIsRaising(false)} />}
