@@ -1,6 +1,15 @@
-.board-grid {
+.board-grid,
+.board-grid :is(thead, tbody) {
+  display: block;
   min-width: 920px;
-  table-layout: fixed;
+}
+
+/* Table layout would measure every row on each keystroke. Grid rows out of view are skipped. */
+.board-grid tr {
+  display: grid;
+  grid-template-columns: 44px var(--cell-columns) 45px;
+  contain-intrinsic-height: auto 39px;
+  content-visibility: auto;
 }
 
 .board-grid thead th {
@@ -14,6 +23,7 @@
 }
 
 .board-grid tbody th {
+  align-content: center;
   color: var(--text-muted);
   font-size: 0.75rem;
   font-weight: 400;
@@ -26,6 +36,7 @@
 }
 
 .board-grid input {
+  display: block;
   width: 100%;
   height: 38px;
   padding: 0 10px;
@@ -47,6 +58,7 @@
 }
 
 .board-grid td.board-grid-issue {
+  grid-column: 1 / -1;
   padding: 6px 10px 6px 54px;
   border: 0;
   background: var(--tone-subtle);

@@ -25,6 +25,12 @@
   outline-offset: -2px;
 }
 
+/* A long list lays out only the rows in view. */
+.list-row:nth-child(n + 20) {
+  contain-intrinsic-height: auto 44px;
+  content-visibility: auto;
+}
+
 .list-row > .tile {
   grid-area: tile;
   margin-right: 12px;

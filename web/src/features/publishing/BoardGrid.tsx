@@ -1,5 +1,5 @@
 import { Plus, X } from 'lucide-react';
-import { type KeyboardEvent, memo, type ReactNode, useCallback } from 'react';
+import { type CSSProperties, type KeyboardEvent, memo, type ReactNode, useCallback } from 'react';
 
 import type { LineIssue } from 'src/api/generated';
 import { Button, IconButton } from 'web/components/Button';
@@ -16,6 +16,10 @@ interface BoardGridProps {
   issuesByRowId: ReadonlyMap<string | undefined, GridIssue[]>;
   updateRows: (update: (rows: BoardRow[]) => BoardRow[]) => void;
 }
+
+const GRID_STYLE = {
+  '--cell-columns': BOARD_COLUMNS.map(({ width }) => (width ? `${width}px` : '1fr')).join(' '),
+} as CSSProperties;
 
 /** Enter moves down a column and Shift+Enter up, as in a spreadsheet. */
 function moveFocus(event: KeyboardEvent<HTMLTableElement>): void {
@@ -49,18 +53,23 @@ export function BoardGrid({ rows, issuesByRowId, updateRows }: BoardGridProps): 
   return (
     <>
       <div className="card table-frame">
-        <table className="board-grid" aria-label="Board rows" onKeyDown={moveFocus}>
+        <table
+          className="board-grid"
+          style={GRID_STYLE}
+          aria-label="Board rows"
+          onKeyDown={moveFocus}
+        >
           <thead>
             <tr>
-              <th scope="col" style={{ width: 44 }}>
+              <th scope="col">
                 <span className="visually-hidden">Row</span>
               </th>
-              {BOARD_COLUMNS.map(({ key, label, width }) => (
-                <th key={key} scope="col" style={{ width }}>
+              {BOARD_COLUMNS.map(({ key, label }) => (
+                <th key={key} scope="col">
                   {label}
                 </th>
               ))}
-              <th scope="col" style={{ width: 45 }}>
+              <th scope="col">
                 <span className="visually-hidden">Remove</span>
               </th>
             </tr>
