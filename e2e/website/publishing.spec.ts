@@ -95,6 +95,44 @@ test('a copy of the previous board shows what changed', async ({ website, server
   await expect(website.page.getByRole('row', { name: /Lasher Changed 41 → 44/ })).toBeVisible();
 });
 
+test('a correction keeps the board’s date, dispatch and version', async ({ website, server }) => {
+  await publishBoard(server, getDate(-405), 881);
+  const { token } = await website.openAsEditor('/desk/boards');
+
+  await website.page.getByRole('row', { name: '881' }).getByLabel('Correct').click();
+  await website.fillForm({ 'Workers, row 1': '882' });
+  await website.clickButton('Publish final board');
+  await website.page.getByRole('row', { name: 'Replaced 881' }).waitFor();
+
+  expect(await fetchDayJobs(server, token, getDate(-405))).toMatchObject([{ headcount: 882 }]);
+});
+
+test('a retry after a lost response says that the board went out', async ({ website }) => {
+  const { page } = website;
+  await openPublisher(website, getDate(-406));
+  await website.pasteText(PASTE_LABEL, `${HEADER}\nP4\t\tLASH\t2\t8 AM`);
+  await page.route(/sendPush/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await website.clickButton('Publish final board');
+  await page.getByText('cannot be reached').waitFor();
+
+  await website.clickButton('Publish final board');
+
+  await expect(page.getByText('It had already gone out.')).toBeVisible();
+});
+
+test('an alias added elsewhere clears the row’s error', async ({ website, server }) => {
+  const { token } = await openPublisher(website, getDate(-407));
+  await website.pasteText(PASTE_LABEL, `${HEADER}\nGrain dock\t\tLASH\t2\t8 AM`);
+  await website.page.getByText('1 error to fix').waitFor();
+  const terminals = await server.sendRequest('GET', '/terminals');
+  const { id, ...terminal } = terminals.find(({ name }) => name === 'TEMCO grain');
+
+  const body = { ...terminal, aliases: [...terminal.aliases, 'Grain dock'] };
+  await server.sendRequest('PUT', `/terminals/${id}`, { token, body });
+
+  await expect(website.page.getByText('2 jobs · 1 line')).toBeVisible();
+});
+
 test('a withdrawn board gives way to the one that it replaced', async ({ website, server }) => {
   await publishBoard(server, getDate(-403), 871);
   await publishBoard(server, getDate(-403), 872);
@@ -132,4 +170,18 @@ test('an open Dispatch page shows a new board with its pay', async ({ website, s
   }
 
   await expect(website.page.getByRole('button', { name: /Log boom/ })).toContainText('$400.00');
+});
+
+test('a failed board request is repeated while the socket is up', async ({ website }) => {
+  const { page } = website;
+  await page.clock.install();
+  await page.route('**/boards/**', (route) => route.abort());
+  await website.openSignedIn('/my/dispatch');
+  await page.getByText('Live', { exact: true }).waitFor();
+  await page.getByText('This didn’t load').waitFor();
+  await page.unroute('**/boards/**');
+
+  await page.clock.fastForward(15_000);
+
+  await expect(page.getByText(/board, posted/)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
 
 import { addDays } from 'src/utils/plainDate';
 import { getPortDate } from 'src/utils/portTime';
@@ -89,6 +90,31 @@ test('a file over the limit is refused with the limit', async ({ website }) => {
   await expect(website.page.getByRole('alert')).toContainText('The limit is 10 MB');
 });
 
+test('a file saved again after its preview is published as previewed', async ({
+  website,
+}, testInfo) => {
+  const path = testInfo.outputPath('lift.csv');
+  const csv = 'number,last name,class,status\n1001,Example,A,Lifted\n1002,Sample,A,Lifted';
+  await writeFile(path, csv);
+  await website.openAsEditor('/desk/uploads/lift-list');
+  await website.page.getByLabel(FILE_LABEL).setInputFiles(path);
+  await website.page.getByText('Ready to publish').waitFor();
+
+  await writeFile(path, `${csv}\n1003,Specimen,A,Lifted`);
+  await website.clickButton('Publish');
+
+  await expect(website.page.getByLabel('Published lift list')).toContainText('2 workers');
+});
+
+test('a refused file offers Cancel instead of Retry', async ({ website }) => {
+  await website.openAsEditor('/desk/uploads/spins');
+
+  await website.chooseFile(FILE_LABEL, 'spins.csv', 'not a table');
+  await website.page.getByRole('alert').waitFor();
+
+  await expect(website.page.getByRole('button', { name: /Cancel|Retry/ })).toHaveText(['Cancel']);
+});
+
 test('a worker who saves their number sees the uploaded spins', async ({ website }) => {
   await website.openAsEditor('/desk/uploads/spins');
   const template = await website.downloadText('Download the template');
@@ -124,6 +150,34 @@ test('an uploaded tape plays, and its transcript follows', async ({ website }) =
     'aria-current',
     'true',
   );
+});
+
+test('a correction replaces the transcript of the chosen tape', async ({ website }) => {
+  const { page } = website;
+  const row = page.getByRole('row', { name: '0:07' });
+  await website.openAsEditor('/desk/tapes/new');
+  await website.fillForm({ Date: '2021-03-02' });
+  await website.chooseFile('Choose or drop the recording', 'tape.wav', createWavFile(7));
+  await website.clickButton('Preview');
+  await website.clickButton('Publish');
+
+  await row.getByLabel('Correct').click();
+  await website.fillForm({ 'Or paste the transcript': 'Six ships working.' });
+  await website.clickButton('Preview');
+  await website.clickButton('Publish');
+  await row.getByLabel('Play').click();
+
+  await expect(page.getByRole('list', { name: 'Transcript' })).toContainText('Six ships working.');
+});
+
+test('removing a transcript file brings back the typed text', async ({ website }) => {
+  await website.openAsEditor('/desk/tapes/new');
+  await website.fillForm({ 'Or paste the transcript': 'Typed first' });
+  await website.chooseFile('Choose or drop the transcript', 'wrong.txt', 'Wrong file');
+
+  await website.clickButton('Remove wrong.txt');
+
+  await expect(website.page.getByLabel('Or paste the transcript')).toHaveValue('Typed first');
 });
 
 test('setting every day’s dispatch times starts the countdown', async ({ website }) => {

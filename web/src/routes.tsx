@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { RouteObject } from 'react-router';
+import { Navigate, type RouteObject } from 'react-router';
 
 import { AccountGate } from './features/auth/AccountGate';
 import { DeskLayout } from './layout/DeskLayout';
@@ -26,6 +26,7 @@ function createDeskRoute(path: string, name: keyof typeof deskPages): RouteObjec
 }
 
 const workerRoutes: RouteObject[] = [
+  { path: 'my', element: <Navigate to="/my/dispatch" replace /> },
   { path: 'my/dispatch', Component: DispatchPage },
   { path: 'my/tapes', Component: TapesPage },
   { path: 'my/spins', Component: SpinsPage },
@@ -41,8 +42,10 @@ const deskRoutes: RouteObject[] = [
   createDeskRoute('', 'OverviewPage'),
   createDeskRoute('boards', 'BoardsPage'),
   createDeskRoute('boards/new', 'PublishBoardPage'),
+  createDeskRoute('boards/:boardId', 'CorrectBoardPage'),
   createDeskRoute('tapes', 'DeskTapesPage'),
   createDeskRoute('tapes/new', 'UploadTapePage'),
+  createDeskRoute('tapes/:tapeId', 'CorrectTapePage'),
   createDeskRoute('pick-times', 'PickTimesPage'),
   createDeskRoute('uploads/:uploadName?', 'UploadsPage'),
   createDeskRoute('alerts', 'DeskAlertsPage'),

@@ -1,7 +1,7 @@
 import { CircleAlert, CircleCheck, Info, type LucideIcon, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { getErrorMessage } from 'src/services/apiError';
+import { getErrorMessage, isApiError } from 'src/services/apiError';
 import type { Tone } from 'src/theme/tokens';
 
 const ICONS_BY_TONE: Record<Tone, LucideIcon> = {
@@ -42,8 +42,11 @@ export function ErrorBanner({
   onRetry?: () => unknown;
 }): ReactNode {
   if (!error) return null;
+  // The server would refuse the same input again.
+  const isInputRefused = isApiError(error) && (error.status === 413 || error.status === 422);
+
   return (
-    <Banner tone="danger" onRetry={onRetry}>
+    <Banner tone="danger" onRetry={isInputRefused ? undefined : onRetry}>
       {getErrorMessage(error)}
     </Banner>
   );

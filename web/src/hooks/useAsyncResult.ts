@@ -10,8 +10,8 @@ export interface AsyncResult<Data> {
 
 type Load<Data> = () => Promise<Data>;
 
-/** Calls `load` whenever its identity changes, and ignores the results of superseded calls. */
-export function useAsyncResult<Data>(load: Load<Data>): AsyncResult<Data> {
+/** Calls `load` whenever it or `revision` changes, and ignores the results of superseded calls. */
+export function useAsyncResult<Data>(load: Load<Data>, revision?: unknown): AsyncResult<Data> {
   const [attempt, setAttempt] = useState(0);
   const [settled, setSettled] = useState<{
     load: Load<Data>;
@@ -29,7 +29,7 @@ export function useAsyncResult<Data>(load: Load<Data>): AsyncResult<Data> {
     return () => {
       isCurrent = false;
     };
-  }, [load, attempt]);
+  }, [load, attempt, revision]);
 
   const isPending = settled?.load !== load || settled.attempt !== attempt;
   return {

@@ -140,7 +140,12 @@ strong.field-label {
   text-align: center;
 }
 
-.file-picker svg {
+.file-picker > .icon-button {
+  position: absolute;
+  inset: 4px 4px auto auto;
+}
+
+.file-picker > svg {
   margin-bottom: 4px;
   color: var(--accent);
 }

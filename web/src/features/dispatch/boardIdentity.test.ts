@@ -22,6 +22,12 @@ test('after the early board, it is the final one', () => {
   expect(suggestAt('05:30', [early])).toEqual({ ...early, kind: 'final' });
 });
 
+test('a final board that is late is still the one suggested', () => {
+  const early = { date: TUESDAY, session: 'Day', kind: 'early' };
+
+  expect(suggestAt('06:50', [early])).toEqual({ ...early, kind: 'final' });
+});
+
 test('after the final board, it is the following dispatch', () => {
   const final = { date: TUESDAY, session: 'Night', kind: 'final' };
 

@@ -14,6 +14,7 @@ import { DiscardDialog, LeavePrompt } from 'web/components/ConfirmDialog';
 import { EmptyState } from 'web/components/EmptyState';
 import { Checkbox } from 'web/components/forms/Field';
 import { createOptions, SegmentedControl } from 'web/components/SegmentedControl';
+import { useAccount } from 'web/features/auth/account';
 import { type BoardIdentity, formatIdentity } from 'web/features/dispatch/boardIdentity';
 import { BoardJobs, BoardTotalsBar } from 'web/features/dispatch/BoardJobs';
 import { useAsyncAction } from 'web/hooks/useAsyncAction';
@@ -21,8 +22,7 @@ import { useAsyncResult } from 'web/hooks/useAsyncResult';
 
 import { BoardChanges } from './BoardChanges';
 import { BoardGrid, type GridIssue } from './BoardGrid';
-import { type BoardRow, createBoardCsv, groupIssuesByRowId } from './boardRows';
-import type { BoardDraft } from './BoardSource';
+import { type BoardDraft, type BoardRow, createBoardCsv, groupIssuesByRowId } from './boardRows';
 
 const VIEW_LABELS = { rows: 'Rows', preview: 'What workers see', changes: 'What changed' };
 
@@ -36,9 +36,10 @@ interface BoardCheck {
   retry: () => void;
 }
 
-/** Sends the rows as a dry run whenever the typing pauses. */
+/** Sends the rows as a dry run when the typing pauses, and when a terminal or job code changes. */
 function useBoardCheck(identity: BoardIdentity, rows: BoardRow[]): BoardCheck {
   const [publishBoardTable] = usePublishBoardTableMutation();
+  const { referenceData } = useAccount();
   const checkedRows = useDebouncedValue(rows);
 
   const { data, error, isPending, retry } = useAsyncResult(
@@ -52,6 +53,7 @@ function useBoardCheck(identity: BoardIdentity, rows: BoardRow[]): BoardCheck {
       ]);
       return { publication, issuesByRowId };
     }, [identity, checkedRows, publishBoardTable]),
+    referenceData,
   );
 
   return {
@@ -164,7 +166,7 @@ export function BoardEditor(props: BoardEditorProps): ReactNode {
         <ErrorBanner error={check.error} onRetry={check.retry} />
         <ErrorBanner error={publishing.error} />
       </div>
-      {!publishing.isWorking && <LeavePrompt />}
+      <LeavePrompt />
       {isConfirmingDiscard && (
         <DiscardDialog onConfirm={onDiscard} onCancel={() => setIsConfirmingDiscard(false)} />
       )}

@@ -21,15 +21,9 @@ import { TABLE_FILE_TYPES, TemplateButton } from 'web/features/uploads/TemplateB
 import { useAppDispatch } from 'web/hooks/redux';
 import { useAsyncAction } from 'web/hooks/useAsyncAction';
 
-import { type BoardRow, convertJobToRow, createBoardCsv, createBoardRow } from './boardRows';
+import { type BoardDraft, convertBoardToDraft, createBoardCsv, createBoardRow } from './boardRows';
 
 const PREVIOUS_BOARD_COUNT = 4;
-
-export interface BoardDraft {
-  rows: BoardRow[];
-  /** About the source as a whole, which later checks of the rows cannot repeat. */
-  warnings: string[];
-}
 
 interface BoardSourceProps {
   identity: BoardIdentity;
@@ -67,13 +61,7 @@ export function BoardSource({ identity, currentVersions, onLoad }: BoardSourcePr
   const loadPreviousBoard = (boardId: string): Promise<void> =>
     runAction(async () => {
       const request = api.endpoints.getBoard.initiate({ boardId }, { subscribe: false });
-      const { jobs } = await dispatch(request).unwrap();
-      onLoad({
-        rows: jobs.map((job) => convertJobToRow(tables, job)),
-        warnings: jobs.some((job) => job.payLines?.length)
-          ? ['That board had its own pay lines. This copy takes its pay from the pay tables.']
-          : [],
-      });
+      onLoad(convertBoardToDraft(tables, await dispatch(request).unwrap()));
     });
 
   function loadPastedText({ clipboardData }: ClipboardEvent): void {
@@ -128,7 +116,7 @@ export function BoardSource({ identity, currentVersions, onLoad }: BoardSourcePr
             />
           </Section>
           {previousVersions.length > 0 && (
-            <Section title="Or start from a previous board">
+            <Section title="Or copy a previous board">
               <div className="card list">
                 {previousVersions.map((version) => (
                   <ListRow

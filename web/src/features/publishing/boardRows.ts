@@ -1,6 +1,7 @@
+import { nanoid } from '@reduxjs/toolkit';
 import Papa from 'papaparse';
 
-import type { BoardTableRow, Job, LineIssue } from 'src/api/generated';
+import type { Board, BoardTableRow, Job, LineIssue } from 'src/api/generated';
 import type { PayTables } from 'src/features/pay/payTables';
 import { groupBy } from 'src/utils/collections';
 import { formatHours } from 'src/utils/hours';
@@ -11,6 +12,12 @@ export type BoardCells = Omit<BoardTableRow, 'sheet' | 'line'>;
 export interface BoardRow {
   id: string;
   cells: BoardCells;
+}
+
+export interface BoardDraft {
+  rows: BoardRow[];
+  /** About the source as a whole, which later checks of the rows cannot repeat. */
+  warnings: string[];
 }
 
 interface BoardColumn {
@@ -35,10 +42,10 @@ export const BOARD_COLUMNS: BoardColumn[] = [
 
 export function createBoardRow(cells: Partial<BoardCells> = {}): BoardRow {
   const entries = BOARD_COLUMNS.map(({ key }) => [key, cells[key] ?? '']);
-  return { id: crypto.randomUUID(), cells: Object.fromEntries(entries) };
+  return { id: nanoid(), cells: Object.fromEntries(entries) };
 }
 
-export function convertJobToRow(tables: PayTables, job: Job): BoardRow {
+function convertJobToRow(tables: PayTables, job: Job): BoardRow {
   return createBoardRow({
     terminal: tables.terminalsById.get(job.terminalId)?.shortName ?? job.terminalId,
     ship: job.vesselName ?? '',
@@ -49,6 +56,15 @@ export function convertJobToRow(tables: PayTables, job: Job): BoardRow {
     otHours: job.otMinutes === null ? '' : formatHours(job.otMinutes),
     note: job.note ?? '',
   });
+}
+
+export function convertBoardToDraft(tables: PayTables, { jobs }: Board): BoardDraft {
+  return {
+    rows: jobs.map((job) => convertJobToRow(tables, job)),
+    warnings: jobs.some((job) => job.payLines?.length)
+      ? ['That board had its own pay lines. This copy takes its pay from the pay tables.']
+      : [],
+  };
 }
 
 /** One line for the header, then exactly one for each row, which `groupIssuesByRowId` relies on. */

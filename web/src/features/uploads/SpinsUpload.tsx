@@ -96,7 +96,8 @@ function SheetPreview({ sheet }: { sheet: SpinSheetPreview }): ReactNode {
     <Section
       title={formatSheetName(sheet)}
       detail={joinDetails(
-        `First ${firstRows.length} of ${formatCount(workerCount, 'worker')}`,
+        formatCount(workerCount, 'worker'),
+        firstRows.length < workerCount && `the first ${firstRows.length} shown`,
         replacedWorkerCount > 0 && `replaces ${formatInteger(replacedWorkerCount)}`,
       )}
     >

@@ -45,7 +45,8 @@ export function TableUpload<Result extends { report: UploadReport }, Options = o
 
   function finishUpload(): void {
     showToast(`Published ${file?.name}.`);
-    setFile(undefined);
+    // The editor may have chosen the next file while this one was being sent.
+    setFile((currentFile) => (currentFile === file ? undefined : currentFile));
   }
 
   return (
@@ -57,6 +58,7 @@ export function TableUpload<Result extends { report: UploadReport }, Options = o
           accept={accept}
           file={file}
           onChange={setFile}
+          onClear={() => setFile(undefined)}
         />
         <div className="stack upload-help">
           <p className="muted">{instructions}</p>

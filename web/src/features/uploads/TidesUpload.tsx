@@ -10,7 +10,7 @@ import {
 } from 'src/api/generated';
 import { formatDateWithYear } from 'src/utils/plainDate';
 import { getPortDate } from 'src/utils/portTime';
-import { formatCount } from 'src/utils/text';
+import { formatCount, formatInteger } from 'src/utils/text';
 import { DataTable } from 'web/components/DataTable';
 import { EmptyState } from 'web/components/EmptyState';
 import { SelectField } from 'web/components/forms/Field';
@@ -61,7 +61,7 @@ export function TidesUpload(): ReactNode {
       }
       upload={uploadTideTable}
       describeResult={({ table }) =>
-        `${formatCount(table.lowCount, 'low')}, of which ${table.noticeLows.length} get a notice.`
+        `${formatCount(table.lowCount, 'low')}, ${formatInteger(table.noticeLows.length)} with a notice.`
       }
       renderPreview={({ table }) => <NoticeLows table={table} />}
     >

@@ -1,11 +1,10 @@
-import { Send } from 'lucide-react';
+import { LoaderCircle, Send } from 'lucide-react';
 import { type ReactNode, useCallback } from 'react';
 
 import type { LineIssue, UploadReport } from 'src/api/generated';
 import { formatCount, formatInteger } from 'src/utils/text';
 import { Banner, ErrorBanner } from 'web/components/Banner';
 import { Button } from 'web/components/Button';
-import { Skeleton } from 'web/components/QueryBoundary';
 import { useAsyncAction } from 'web/hooks/useAsyncAction';
 import { useAsyncResult } from 'web/hooks/useAsyncResult';
 
@@ -20,20 +19,37 @@ interface UploadReviewProps<Result> {
 }
 
 /** Checks an upload with a dry run, shows its issues and preview, and then publishes it. */
-export function UploadReview<Result extends { report: UploadReport }>({
+export function UploadReview<Result extends { report: UploadReport }>(
+  props: UploadReviewProps<Result>,
+): ReactNode {
+  const { sendUpload, onCancel } = props;
+  const check = useAsyncResult(useCallback(() => sendUpload(true), [sendUpload]));
+
+  if (check.data && !check.isPending) return <CheckedUpload {...props} result={check.data} />;
+  return (
+    <>
+      <ErrorBanner error={check.error} onRetry={check.retry} />
+      <div className="card action-bar">
+        <strong className="dot-label" role="status">
+          {check.isPending && <LoaderCircle className="spinner accent" size={18} />}
+          {check.isPending ? 'Checking the file…' : 'Nothing was saved'}
+        </strong>
+        <Button onClick={onCancel}>Cancel</Button>
+      </div>
+    </>
+  );
+}
+
+function CheckedUpload<Result extends { report: UploadReport }>({
+  result,
   sendUpload,
   describeResult,
   renderPreview,
   onCancel,
   onPublished,
-}: UploadReviewProps<Result>): ReactNode {
-  const check = useAsyncResult(useCallback(() => sendUpload(true), [sendUpload]));
+}: UploadReviewProps<Result> & { result: Result }): ReactNode {
   const publishing = useAsyncAction();
-
-  if (check.isPending) return <Skeleton />;
-  if (!check.data) return <ErrorBanner error={check.error} onRetry={check.retry} />;
-
-  const { report } = check.data;
+  const { report } = result;
   const isValid = report.errorCount === 0;
 
   return (
@@ -45,16 +61,18 @@ export function UploadReview<Result extends { report: UploadReport }>({
         count={report.warningCount}
         issues={report.warnings}
       />
-      {isValid && renderPreview(check.data)}
+      {isValid && renderPreview(result)}
       <div className="card action-bar">
         <div role="status">
           <strong>{isValid ? 'Ready to publish' : 'Nothing was saved'}</strong>
           <span className="caption">
-            {isValid ? describeResult(check.data) : 'Fix the file, then choose it again.'}
+            {isValid ? describeResult(result) : 'Fix the file, then choose it again.'}
           </span>
         </div>
         <div className="row">
-          <Button onClick={onCancel}>Cancel</Button>
+          <Button disabled={publishing.isWorking} onClick={onCancel}>
+            Cancel
+          </Button>
           <Button
             variant="primary"
             icon={Send}

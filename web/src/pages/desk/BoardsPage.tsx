@@ -34,7 +34,7 @@ export function BoardsPage(): ReactNode {
   return (
     <Page
       title="Boards"
-      description="The newest 100. To correct a board, publish it again: the new one replaces it."
+      description="The newest 100. A correction replaces the board, and withdrawing it brings that one back."
       actions={
         <LinkButton variant="primary" icon={Send} to="/desk/boards/new">
           Publish a board
@@ -59,15 +59,26 @@ export function BoardsPage(): ReactNode {
           { header: 'Jobs', getText: (row) => formatInteger(row.headcount), format: 'number' },
           { header: 'Published', getText: (row) => formatPortDateTime(row.publishedAt) },
         ]}
-        renderExtraActions={(version) =>
-          !version.withdrawnAt && (
-            <IconButton
-              icon={Eye}
-              label={`View ${getName(version)}`}
-              onClick={() => setViewedVersion(version)}
-            />
-          )
-        }
+        renderExtraActions={(version) => (
+          <>
+            {version.isCurrent && (
+              <LinkButton
+                variant="plain"
+                to={version.id}
+                aria-label={`Correct ${getName(version)}`}
+              >
+                Correct
+              </LinkButton>
+            )}
+            {!version.withdrawnAt && (
+              <IconButton
+                icon={Eye}
+                label={`View ${getName(version)}`}
+                onClick={() => setViewedVersion(version)}
+              />
+            )}
+          </>
+        )}
         remove={{
           verb: 'Withdraw',
           consequence:

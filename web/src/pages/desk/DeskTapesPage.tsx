@@ -23,7 +23,7 @@ export function DeskTapesPage(): ReactNode {
   return (
     <Page
       title="Tapes"
-      description="To correct a tape or its transcript, upload it again."
+      description="The early and final hotline recordings, with their transcripts."
       actions={
         <LinkButton variant="primary" icon={FileUp} to="/desk/tapes/new">
           Upload a tape
@@ -45,11 +45,16 @@ export function DeskTapesPage(): ReactNode {
           { header: 'Published', getText: (tape) => formatPortDateTime(tape.publishedAt) },
         ]}
         renderExtraActions={(tape) => (
-          <IconButton
-            icon={Play}
-            label={`Play ${getName(tape)}`}
-            onClick={() => setPlayingTape(tape)}
-          />
+          <>
+            <LinkButton variant="plain" to={tape.id} aria-label={`Correct ${getName(tape)}`}>
+              Correct
+            </LinkButton>
+            <IconButton
+              icon={Play}
+              label={`Play ${getName(tape)}`}
+              onClick={() => setPlayingTape(tape)}
+            />
+          </>
         )}
         remove={{
           consequence: 'The recording and its transcript are deleted for good.',

@@ -1,9 +1,9 @@
 import { ArrowRight } from 'lucide-react';
 import { type ReactNode, useCallback, useState } from 'react';
 import { flushSync } from 'react-dom';
-import { useNavigate } from 'react-router';
+import { useNavigate, useParams } from 'react-router';
 
-import { type TapeSummary, useListTapesQuery, useUploadTapeMutation } from 'src/api/generated';
+import { useGetTapeQuery, useListTapesQuery, useUploadTapeMutation } from 'src/api/generated';
 import { formatPlaybackTime } from 'src/features/tapes/tapeText';
 import { formatCount, joinDetails } from 'src/utils/text';
 import { Button } from 'web/components/Button';
@@ -14,41 +14,70 @@ import { Page, Section } from 'web/components/Page';
 import { QueryBoundary } from 'web/components/QueryBoundary';
 import { useToast } from 'web/components/Toast';
 import { useAccount } from 'web/features/auth/account';
-import { formatIdentity, suggestIdentity } from 'web/features/dispatch/boardIdentity';
+import {
+  type BoardIdentity,
+  formatIdentity,
+  getIdentity,
+  suggestIdentity,
+} from 'web/features/dispatch/boardIdentity';
 import { IdentityFields } from 'web/features/dispatch/IdentityFields';
 import { Transcript } from 'web/features/tapes/Transcript';
 import { TemplateButton } from 'web/features/uploads/TemplateButton';
 import { UploadReview } from 'web/features/uploads/UploadReview';
+import { useNow } from 'web/hooks/useNow';
 
 interface TapeDraft {
   audio?: File;
-  /** A chosen file, or typed text. */
-  transcript: File | string;
+  /** Takes precedence over `transcriptText`. */
+  transcriptFile?: File;
+  transcriptText: string;
 }
 
-const EMPTY_DRAFT: TapeDraft = { transcript: '' };
+const EMPTY_DRAFT: TapeDraft = { transcriptText: '' };
+const PARENT_PAGE = { label: 'Tapes', path: '/desk/tapes' };
 
 export function UploadTapePage(): ReactNode {
+  const nowMs = useNow();
+  const { dispatchSchedule } = useAccount().referenceData;
   const pageQuery = useListTapesQuery({});
 
   return (
-    <Page title="Upload a tape" parent={{ label: 'Tapes', path: '/desk/tapes' }}>
-      <QueryBoundary query={pageQuery}>{({ items }) => <TapeForm tapes={items} />}</QueryBoundary>
+    <Page title="Upload a tape" parent={PARENT_PAGE}>
+      <QueryBoundary query={pageQuery}>
+        {({ items }) => (
+          <TapeForm initialIdentity={suggestIdentity(dispatchSchedule, items, nowMs)} />
+        )}
+      </QueryBoundary>
     </Page>
   );
 }
 
-function TapeForm({ tapes }: { tapes: TapeSummary[] }): ReactNode {
+export function CorrectTapePage(): ReactNode {
+  const { tapeId = '' } = useParams();
+  const tapeQuery = useGetTapeQuery({ tapeId });
+
+  return (
+    <Page
+      title="Correct a tape"
+      description="Give a new transcript, or a new recording with its transcript."
+      parent={PARENT_PAGE}
+    >
+      <QueryBoundary query={tapeQuery}>
+        {(tape) => <TapeForm key={tape.id} initialIdentity={getIdentity(tape)} />}
+      </QueryBoundary>
+    </Page>
+  );
+}
+
+function TapeForm({ initialIdentity }: { initialIdentity: BoardIdentity }): ReactNode {
   const navigate = useNavigate();
   const showToast = useToast();
-  const { dispatchSchedule } = useAccount().referenceData;
   const [uploadTape] = useUploadTapeMutation();
-  const [identity, setIdentity] = useState(() =>
-    suggestIdentity(dispatchSchedule, tapes, Date.now()),
-  );
+  const [identity, setIdentity] = useState(initialIdentity);
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [isReviewing, setIsReviewing] = useState(false);
-  const { audio, transcript } = draft;
+  const { audio, transcriptFile, transcriptText } = draft;
+  const transcript = transcriptFile ?? transcriptText;
   const hasContent = !!audio || transcript !== '';
 
   const sendUpload = useCallback(
@@ -63,15 +92,18 @@ function TapeForm({ tapes }: { tapes: TapeSummary[] }): ReactNode {
   );
 
   function updateDraft(changes: Partial<TapeDraft>): void {
-    setDraft({ ...draft, ...changes });
+    setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
     setIsReviewing(false);
   }
 
   function finishUpload(): void {
     // Removes the leave prompt before navigating.
-    flushSync(() => updateDraft({ audio: undefined, transcript: '' }));
+    flushSync(() => {
+      setDraft(EMPTY_DRAFT);
+      setIsReviewing(false);
+    });
     showToast(`Published: ${formatIdentity(identity, 'tape')}.`);
-    void navigate('/desk/tapes');
+    void navigate(PARENT_PAGE.path);
   }
 
   return (
@@ -80,27 +112,29 @@ function TapeForm({ tapes }: { tapes: TapeSummary[] }): ReactNode {
       <div className="halves">
         <FilePicker
           label="Choose or drop the recording"
-          hint="MP3, M4A or WAV, up to 50 MB. Leave it out to correct only the transcript."
+          hint="MP3, M4A or WAV, up to 50 MB"
           accept=".mp3,.m4a,.wav"
           file={audio}
           onChange={(file) => updateDraft({ audio: file })}
+          onClear={() => updateDraft({ audio: undefined })}
         />
         <FilePicker
           label="Choose or drop the transcript"
           hint="WebVTT keeps exact times. Plain text is spread over the recording."
           accept=".vtt,.txt"
-          file={typeof transcript === 'string' ? undefined : transcript}
-          onChange={(file) => updateDraft({ transcript: file })}
+          file={transcriptFile}
+          onChange={(file) => updateDraft({ transcriptFile: file })}
+          onClear={() => updateDraft({ transcriptFile: undefined })}
         />
       </div>
-      {typeof transcript === 'string' && (
+      {!transcriptFile && (
         <Field label="Or paste the transcript">
           {(controlProps) => (
             <textarea
               {...controlProps}
               rows={5}
-              value={transcript}
-              onChange={(event) => updateDraft({ transcript: event.target.value })}
+              value={transcriptText}
+              onChange={(event) => updateDraft({ transcriptText: event.target.value })}
             />
           )}
         </Field>
