@@ -90,6 +90,10 @@ const tourTimebook: Tour = async ({ website, server, inspectState }) => {
   await inspectState('timebook');
   await website.chooseOption('Year statement');
   await inspectState('timebook-statement');
+
+  await server.sendRequest('DELETE', '/auth/sessions/current', { token: session.token });
+  await website.page.getByRole('dialog').waitFor();
+  await inspectState('session-expired');
 };
 
 const tourPublishing: Tour = async ({ website, inspectState }) => {
@@ -108,6 +112,14 @@ const tourPublishing: Tour = async ({ website, inspectState }) => {
   await inspectState('publish-changes');
   await website.clickButton('Start over');
   await inspectState('discard-prompt');
+  await website.clickButton('Discard');
+  await website.open('/desk/boards');
+  await page
+    .getByRole('link', { name: /^Correct/ })
+    .first()
+    .click();
+  await page.getByText('Already published').waitFor();
+  await inspectState('correct-board');
 };
 
 const tourUploads: Tour = async ({ website, inspectState }) => {
@@ -125,6 +137,9 @@ const tourUploads: Tour = async ({ website, inspectState }) => {
   await website.chooseFile('Choose or drop a file', 'spins.csv', badSpins);
   await page.getByText('Nothing was saved').waitFor();
   await inspectState('upload-errors');
+  await website.chooseFile('Choose or drop a file', 'notes.txt', 'Not a table');
+  await page.getByText('needs a header row').waitFor();
+  await inspectState('upload-refused');
 
   await website.open('/desk/tapes/new');
   await inspectState('upload-tape');
@@ -187,6 +202,6 @@ export const WEBSITE_TOURS: Record<string, Tour> = {
 };
 
 export async function waitUntilLoaded({ page }: Website): Promise<void> {
-  await page.getByRole('heading', { level: 1, includeHidden: true }).waitFor();
+  await page.locator('h1').waitFor({ state: 'attached' });
   await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
 }

@@ -48,6 +48,45 @@ test('a guest sees ships and their profiles without signing in', async ({ websit
   await expect(website.page.getByRole('heading', { name: 'Lashing' })).toBeVisible();
 });
 
+test('the privacy page names the operator', async ({ website }) => {
+  await website.open('/privacy');
+
+  await expect(website.page.getByText('Example Operator LLC')).toBeVisible();
+  await expect(website.page.getByRole('link', { name: 'privacy@example.com' })).toHaveAttribute(
+    'href',
+    'mailto:privacy@example.com',
+  );
+});
+
+test('going back does not reopen the menu', async ({ website }) => {
+  const { page } = website;
+  await page.setViewportSize({ width: 390, height: 844 });
+  await website.open('/privacy');
+  await website.clickButton('Menu');
+  await page.getByRole('link', { name: 'Ships' }).click();
+  await page.getByRole('heading', { name: 'Ships' }).waitFor();
+
+  await page.goBack();
+
+  await page.getByRole('heading', { name: 'Privacy' }).waitFor();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a browser that blocks site data can still sign in', async ({ website, server }) => {
+  await website.page.addInitScript(() =>
+    Object.defineProperty(window, 'localStorage', {
+      get() {
+        throw new DOMException('Access is denied', 'SecurityError');
+      },
+    }),
+  );
+  await website.open('/my');
+
+  await signInWithPasscode(website, server, `${crypto.randomUUID()}@example.com`);
+
+  await expect(website.page.getByRole('heading', { name: 'Dispatch' })).toBeVisible();
+});
+
 test('a passcode signs in at the page that was asked for', async ({ website, server }) => {
   await website.open('/my/spins');
 
@@ -94,6 +133,28 @@ test('a form survives the end of the session and a new sign-in', async ({ websit
   await website.clickButton('Publish');
 
   await expect(website.page.getByRole('row', { name: 'Typed before the sign-out' })).toBeVisible();
+});
+
+test('a session ended from elsewhere hides the open page', async ({ website, server }) => {
+  const { token } = await website.openSignedIn('/my/account', { workNumber: '7650001' });
+  await website.page.getByText('7650001').waitFor();
+
+  await server.sendRequest('DELETE', '/auth/sessions/current', { token });
+
+  await expect(website.page.getByText('7650001')).toBeHidden();
+});
+
+test('signing in again as someone else drops the first account’s page', async ({
+  website,
+  server,
+}) => {
+  const { token } = await website.openSignedIn('/my/account', { workNumber: '7650002' });
+  await website.page.getByText('7650002').waitFor();
+  await server.sendRequest('DELETE', '/auth/sessions/current', { token });
+
+  await signInWithPasscode(website, server, `${crypto.randomUUID()}@example.com`);
+
+  await expect(website.page.getByText('No work number')).toBeVisible();
 });
 
 test('signing out revokes the token', async ({ website, server }) => {

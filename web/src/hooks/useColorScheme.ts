@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState, useSyncExternalStore } from 'react';
 
 import { type ColorScheme, colorsByScheme } from 'src/theme/tokens';
+import { readStoredValue, writeStoredValue } from 'web/utils/browserStorage';
 
 const STORAGE_KEY = 'colorScheme';
 const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
@@ -22,7 +23,7 @@ function applyColorScheme(scheme: ColorScheme): void {
 /** Follows the system until the user picks a scheme. Call it once, in the root layout. */
 export function useColorScheme(): { scheme: ColorScheme; toggleScheme: () => void } {
   const isSystemDark = useSyncExternalStore(subscribeToSystemScheme, () => darkSchemeQuery.matches);
-  const [chosenScheme, setChosenScheme] = useState(() => localStorage.getItem(STORAGE_KEY));
+  const [chosenScheme, setChosenScheme] = useState(() => readStoredValue(STORAGE_KEY));
   const isDark = chosenScheme === null ? isSystemDark : chosenScheme === 'dark';
   const scheme = isDark ? 'dark' : 'light';
 
@@ -30,7 +31,7 @@ export function useColorScheme(): { scheme: ColorScheme; toggleScheme: () => voi
 
   function toggleScheme(): void {
     const nextScheme = isDark ? 'light' : 'dark';
-    localStorage.setItem(STORAGE_KEY, nextScheme);
+    writeStoredValue(STORAGE_KEY, nextScheme);
     setChosenScheme(nextScheme);
   }
 

@@ -1,6 +1,6 @@
 import { CircleUser, Menu, Moon, Sun } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { Link, useLocation } from 'react-router';
+import { Link, type Location, useLocation } from 'react-router';
 
 import { IconButton, LinkButton } from 'web/components/Button';
 import { Dialog } from 'web/components/Dialog';
@@ -19,14 +19,15 @@ interface SiteHeaderProps {
 
 export function SiteHeader({ isSignedIn, isEditor }: SiteHeaderProps): ReactNode {
   const { scheme, toggleScheme } = useColorScheme();
-  // The menu belongs to the location where it was opened, so following a link closes it.
-  const { key: locationKey } = useLocation();
-  const [menuLocationKey, setMenuLocationKey] = useState<string>();
+  // The menu belongs to the location where it was opened, so any navigation closes it. Going back
+  // restores that location's key, but not its object.
+  const location = useLocation();
+  const [menuLocation, setMenuLocation] = useState<Location>();
 
   return (
     <header className="site-header">
       <span className="narrow-only">
-        <IconButton icon={Menu} label="Menu" onClick={() => setMenuLocationKey(locationKey)} />
+        <IconButton icon={Menu} label="Menu" onClick={() => setMenuLocation(location)} />
       </span>
       <Link className="brand" to="/">
         <Logo size={32} />
@@ -50,8 +51,8 @@ export function SiteHeader({ isSignedIn, isEditor }: SiteHeaderProps): ReactNode
           </LinkButton>
         )}
       </span>
-      {menuLocationKey === locationKey && (
-        <Dialog title="Tideflats" size="drawer" onClose={() => setMenuLocationKey(undefined)}>
+      {menuLocation === location && (
+        <Dialog title="Tideflats" size="drawer" onClose={() => setMenuLocation(undefined)}>
           <nav className="nav-list" aria-label="Main">
             <NavigationLinks
               items={[

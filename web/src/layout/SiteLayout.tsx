@@ -24,7 +24,7 @@ export function SiteLayout(): ReactNode {
         Skip to content
       </a>
       <SiteHeader isSignedIn={isSignedIn} isEditor={profile?.isEditor ?? false} />
-      <main id="content">
+      <main id="content" data-concealed={isExpired}>
         <Outlet />
       </main>
       <footer className="site-footer caption">

@@ -33,6 +33,12 @@
   min-height: 100dvh;
 }
 
+/* A browser that was signed out from elsewhere must not keep showing the account's data. */
+main[data-concealed='true'],
+main[data-concealed='true'] dialog {
+  visibility: hidden;
+}
+
 .skip-link {
   position: fixed;
   z-index: 20;

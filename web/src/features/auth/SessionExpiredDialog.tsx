@@ -12,7 +12,9 @@ export function SessionExpiredDialog({ email }: { email?: string }): ReactNode {
 
   return (
     <Dialog title="Sign in again" size="small">
-      <p className="muted">You were signed out. Anything you were editing is still here.</p>
+      <p className="muted">
+        You were signed out. Anything you were editing comes back when you sign in.
+      </p>
       <SignInForm initialEmail={email} />
       <Button variant="plain" onClick={() => dispatch(endSession('/'))}>
         Continue as a guest

@@ -1,5 +1,6 @@
 import { addTagTypes, api, type SignInResult } from 'src/api/generated';
 import type { AppThunk } from 'web/store/createStore';
+import { readStoredValue, writeStoredValue } from 'web/utils/browserStorage';
 
 import { sessionExpired, sessionStarted } from './sessionSlice';
 
@@ -16,7 +17,7 @@ interface StoredSession {
 /** Applies the stored session. A change of account reloads the page, which drops all its memory. */
 function applyStoredSession(): AppThunk {
   return (dispatch, getState, { httpClient }) => {
-    const session: StoredSession | null = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
+    const session: StoredSession | null = JSON.parse(readStoredValue(STORAGE_KEY) ?? 'null');
     const { userId } = getState().session;
     if (userId !== null && userId !== session?.userId) {
       dispatch(sessionExpired());
@@ -47,7 +48,7 @@ export function restoreSession(): AppThunk {
 export function startSession({ token, profile }: SignInResult): AppThunk {
   return (dispatch) => {
     const session: StoredSession = { userId: profile.id, token };
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+    writeStoredValue(STORAGE_KEY, JSON.stringify(session));
     dispatch(applyStoredSession());
   };
 }
@@ -56,7 +57,7 @@ export function startSession({ token, profile }: SignInResult): AppThunk {
 export function endSession(path: string): AppThunk {
   return (_dispatch, _getState, { httpClient }) => {
     httpClient.setToken(null);
-    localStorage.removeItem(STORAGE_KEY);
+    writeStoredValue(STORAGE_KEY, null);
     location.assign(path);
   };
 }

@@ -2,13 +2,13 @@ import { AudioLines, Bell, ClipboardList, ListOrdered, NotebookPen, Ship } from 
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
-import { useListVesselsQuery } from 'src/api/generated';
 import { groupVesselsByDay } from 'src/features/ships/vesselList';
 import { INDEPENDENCE_STATEMENT } from 'src/utils/independence';
 import { LinkButton } from 'web/components/Button';
 import { selectIsSignedIn } from 'web/features/auth/sessionSlice';
 import { FeedPill } from 'web/features/ships/FeedPill';
 import { HarborDrawing } from 'web/features/ships/HarborDrawing';
+import { useVesselsQuery } from 'web/features/ships/useVesselsQuery';
 import { VesselRows } from 'web/features/ships/VesselRows';
 import { useAppSelector } from 'web/hooks/redux';
 import { useToday } from 'web/hooks/useNow';
@@ -110,7 +110,7 @@ export function HomePage(): ReactNode {
 /** The drawing stands alone while the ships load, and if they cannot be loaded. */
 function HarborCard(): ReactNode {
   const today = useToday();
-  const { currentData } = useListVesselsQuery();
+  const { currentData } = useVesselsQuery();
   const vessels = groupVesselsByDay(currentData?.vessels ?? [], today).flatMap(
     (day) => day.vessels,
   );

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
+import { useGetOperatorQuery } from 'src/api/generated';
 import { INDEPENDENCE_STATEMENT } from 'src/utils/independence';
 import { Page } from 'web/components/Page';
+import { QueryBoundary } from 'web/components/QueryBoundary';
 
 // Every sentence here states what the code does. Update it with any change to what is stored or sent.
 export function PrivacyPage(): ReactNode {
+  const operatorQuery = useGetOperatorQuery();
+
   return (
     <Page title="Privacy" description="What Tideflats stores, and who can see it." isNarrow>
       <div className="prose">
@@ -99,6 +103,16 @@ export function PrivacyPage(): ReactNode {
           stored about you goes within 30 days. The lists that editors uploaded are not part of your
           account and stay, as does an editor’s log of changes, without their name.
         </p>
+
+        <h2>Who runs Tideflats</h2>
+        <QueryBoundary query={operatorQuery}>
+          {({ name, email }) => (
+            <p>
+              This service is run by <strong>{name}</strong>, who can be reached at{' '}
+              <a href={`mailto:${email}`}>{email}</a> with any question or request about your data.
+            </p>
+          )}
+        </QueryBoundary>
       </div>
     </Page>
   );

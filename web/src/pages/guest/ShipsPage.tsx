@@ -1,7 +1,7 @@
 import { SearchX, Ship } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
-import { useListVesselsQuery, type Vessel } from 'src/api/generated';
+import type { Vessel } from 'src/api/generated';
 import {
   filterVessels,
   groupVesselsByDay,
@@ -20,13 +20,14 @@ import { SegmentedControl } from 'web/components/SegmentedControl';
 import { FeedPill } from 'web/features/ships/FeedPill';
 import { ShipsViewSwitch } from 'web/features/ships/ShipsViewSwitch';
 import { useTerminalsById } from 'web/features/ships/useTerminalsById';
+import { useVesselsQuery } from 'web/features/ships/useVesselsQuery';
 import { VesselRows } from 'web/features/ships/VesselRows';
 import { useToday } from 'web/hooks/useNow';
 
 export function ShipsPage(): ReactNode {
   const today = useToday();
   const terminalsById = useTerminalsById();
-  const vesselsQuery = useListVesselsQuery(undefined, { pollingInterval: 60_000 });
+  const vesselsQuery = useVesselsQuery();
   const [filter, setFilter] = useState<VesselFilter>('all');
   const [searchText, setSearchText] = useState('');
 

@@ -147,21 +147,26 @@ function SpinWeek({ spins }: { spins: WorkerSpins }): ReactNode {
 
 function WatchList(): ReactNode {
   const today = useToday();
-  const { currentData: items = [] } = useGetWatchListQuery();
-  if (items.length === 0) return null;
+  const watchListQuery = useGetWatchListQuery();
+  const { currentData, error } = watchListQuery;
+  if (!currentData?.length && !error) return null;
 
   return (
     <Section title="Watch list" detail="Today">
-      <div className="card list">
-        {items.map(({ id, label, workNumber, days }) => (
-          <ListRow
-            key={id}
-            title={label}
-            subtitle={workNumber}
-            trailing={formatSpinDay(days.find(({ date }) => date === today))}
-          />
-        ))}
-      </div>
+      <QueryBoundary query={watchListQuery}>
+        {(items) => (
+          <div className="card list">
+            {items.map(({ id, label, workNumber, days }) => (
+              <ListRow
+                key={id}
+                title={label}
+                subtitle={workNumber}
+                trailing={formatSpinDay(days.find(({ date }) => date === today))}
+              />
+            ))}
+          </div>
+        )}
+      </QueryBoundary>
     </Section>
   );
 }
