@@ -2,10 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import { api } from 'src/api/generated';
 import { Button } from 'src/components/Button';
-import { QueryBoundary, StaleBanner } from 'src/components/QueryBoundary';
+import { StaleBanner } from 'src/components/QueryBoundary';
 import { Screen } from 'src/components/Screen';
-import { ScrollContent } from 'src/components/ScrollContent';
-import { Skeleton } from 'src/components/Skeleton';
 import { useCachedQuery } from 'src/features/responseCache/useCachedQuery';
 import { getMonthRange } from 'src/features/ships/callCalendar';
 import { CallCalendar } from 'src/features/ships/components/CallCalendar';
@@ -31,18 +29,22 @@ export function ShipCalendarScreen({ route }: RootScreenProps<'ShipCalendar'>): 
         )
       }
     >
-      <ScrollContent onRefresh={query.refetch}>
-        <StaleBanner query={query} subject="Schedule" />
-        <CallCalendar
-          calls={query.currentData}
-          terminalsById={terminalsById}
-          selectedDate={date}
-          onSelectDate={setDate}
-        />
-        <QueryBoundary query={query} skeleton={<Skeleton rowCount={3} />}>
-          {(calls) => <DayCalls calls={calls} date={date} terminalsById={terminalsById} />}
-        </QueryBoundary>
-      </ScrollContent>
+      <DayCalls
+        query={query}
+        date={date}
+        terminalsById={terminalsById}
+        header={
+          <>
+            <StaleBanner query={query} subject="Schedule" />
+            <CallCalendar
+              calls={query.currentData}
+              terminalsById={terminalsById}
+              selectedDate={date}
+              onSelectDate={setDate}
+            />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -2,9 +2,15 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
 import type { Terminal, VesselCall, VesselStatus } from 'src/api/generated';
+import type { QueryState } from 'src/api/queryState';
 import { CardList } from 'src/components/Card';
+import { createGroupedListProps } from 'src/components/groupedRows';
 import { ListRow } from 'src/components/ListRow';
+import { QueryBoundary } from 'src/components/QueryBoundary';
+import { ListContent } from 'src/components/ScrollContent';
 import { Section } from 'src/components/SectionHeader';
+import { Skeleton } from 'src/components/Skeleton';
+import { Column } from 'src/components/Stack';
 import { IconTile } from 'src/components/Tile';
 import { useNow } from 'src/hooks/useNow';
 import { formatLongDate, formatMonth, type PlainDate } from 'src/utils/plainDate';
@@ -17,12 +23,15 @@ import { ShipRow } from './ShipRow';
 
 interface DayCallsProps {
   /** The calls of the whole month. */
-  calls: VesselCall[];
+  query: QueryState<VesselCall[]>;
   date: PlainDate;
   terminalsById: ReadonlyMap<string | null, Terminal>;
+  header: ReactNode;
 }
 
-export function DayCalls({ calls, date, terminalsById }: DayCallsProps): ReactNode {
+/** The ships that arrive on `date` and those already in port, under `header`. */
+export function DayCalls({ query, date, terminalsById, header }: DayCallsProps): ReactNode {
+  const calls = query.currentData ?? [];
   const vessels = useVesselList().currentData?.vessels;
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const arrivals = groupCallsByDate(calls).get(date) ?? [];
@@ -37,7 +46,6 @@ export function DayCalls({ calls, date, terminalsById }: DayCallsProps): ReactNo
     const terminal = terminalsById.get(call.terminalId);
     return (
       <ShipRow
-        key={call.id}
         vesselId={call.vesselId}
         name={call.vesselName}
         status={getStatus(call)}
@@ -48,30 +56,53 @@ export function DayCalls({ calls, date, terminalsById }: DayCallsProps): ReactNo
     );
   }
 
+  const groups = [
+    {
+      key: 'arrivals',
+      title: formatLongDate(date),
+      detail: formatCount(arrivals.length, 'arrival'),
+      rows: arrivals,
+    },
+    {
+      key: 'inPort',
+      title: 'Already in port',
+      detail: formatCount(continuingCalls.length, 'ship'),
+      rows: continuingCalls,
+    },
+  ].filter(({ rows }) => rows.length > 0);
+
   return (
-    <>
-      <Section title={formatLongDate(date)} detail={formatCount(arrivals.length, 'arrival')}>
-        <CardList>
-          {arrivals.length > 0 ? (
-            arrivals.map(renderCall)
-          ) : (
-            <ListRow
-              leading={<IconTile icon={CalendarDays} color="textMuted" />}
-              title="No arrivals"
-              subtitle={
-                calls.length > 0
-                  ? 'Tap a day with a dot to see its ships.'
-                  : `No schedule is posted for ${formatMonth(date)}.`
-              }
-            />
-          )}
-        </CardList>
-      </Section>
-      {continuingCalls.length > 0 && (
-        <Section title="Already in port" detail={formatCount(continuingCalls.length, 'ship')}>
-          <CardList>{continuingCalls.map(renderCall)}</CardList>
-        </Section>
-      )}
-    </>
+    <ListContent
+      {...createGroupedListProps(groups, renderCall)}
+      ListHeaderComponent={
+        <Column gap="md">
+          {header}
+          <QueryBoundary query={query} skeleton={<Skeleton rowCount={3} />}>
+            {() =>
+              arrivals.length === 0 && <NoArrivals date={date} hasSchedule={calls.length > 0} />
+            }
+          </QueryBoundary>
+        </Column>
+      }
+      onRefresh={query.refetch}
+    />
+  );
+}
+
+function NoArrivals({ date, hasSchedule }: { date: PlainDate; hasSchedule: boolean }): ReactNode {
+  return (
+    <Section title={formatLongDate(date)}>
+      <CardList>
+        <ListRow
+          leading={<IconTile icon={CalendarDays} color="textMuted" />}
+          title="No arrivals"
+          subtitle={
+            hasSchedule
+              ? 'Tap a day with a dot to see its ships.'
+              : `No schedule is posted for ${formatMonth(date)}.`
+          }
+        />
+      </CardList>
+    </Section>
   );
 }

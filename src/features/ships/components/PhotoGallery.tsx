@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { api } from 'src/api/generated';
 import { Banner } from 'src/components/Banner';
@@ -46,15 +46,17 @@ export function PhotoGallery({ vesselId }: { vesselId: string }): ReactNode {
         </Card>
       )}
       {photos && photos.length > 0 && (
-        <ScrollView
+        <FlatList
           horizontal
+          data={photos}
+          // Only the thumbnails near the screen are downloaded.
+          initialNumToRender={3}
+          windowSize={3}
           showsHorizontalScrollIndicator={false}
           style={styles.strip}
           contentContainerStyle={styles.stripContent}
-        >
-          {photos.map(({ id, thumbnailUrl, isHidden }, index) => (
+          renderItem={({ item: { id, thumbnailUrl, isHidden }, index }) => (
             <Touchable
-              key={id}
               aria-label={joinDetails(
                 `Photo ${index + 1} of ${photos.length}`,
                 isHidden && 'Under review',
@@ -74,8 +76,8 @@ export function PhotoGallery({ vesselId }: { vesselId: string }): ReactNode {
                 </View>
               )}
             </Touchable>
-          ))}
-        </ScrollView>
+          )}
+        />
       )}
       <AddPhoto vesselId={vesselId} />
       {photos && openIndex !== null && (
