@@ -7,7 +7,7 @@ const RULES = [
   // A hidden toast waits below the screen, where a browser could scroll to it.
   '#root { overflow: clip; }',
   // react-native-web ignores `thumbColor` while a switch is on.
-  `div:has(+ input[role='switch']:checked) { background: ${colorsByScheme.dark.onAccentFill} !important; }`,
+  `div:has(+ input[role='switch']:checked) { background: ${colorsByScheme.dark.switchThumb} !important; }`,
 ];
 
 /** Corrects the browser where it draws the app differently from a phone. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { createStylesHook } from 'src/theme/theme';
+import { createStylesHook, useTheme } from 'src/theme/theme';
 
 import { ColorDot } from './ColorDot';
 import { Text } from './Text';
@@ -16,6 +16,7 @@ interface ChipProps {
 
 export function Chip({ label, isSelected, onPress, dotColor }: ChipProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
 
   return (
     <Touchable
@@ -24,7 +25,7 @@ export function Chip({ label, isSelected, onPress, dotColor }: ChipProps): React
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {dotColor && !isSelected ? <ColorDot color={dotColor} /> : null}
+      {dotColor ? <ColorDot color={isSelected ? colors.onAccentFill : dotColor} /> : null}
       <Text variant="bodyStrong" color={isSelected ? 'onAccentFill' : 'text'}>
         {label}
       </Text>

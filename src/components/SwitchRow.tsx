@@ -25,8 +25,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
           hitSlop={12}
           // On iOS it would otherwise align itself to the top of the row.
           style={{ alignSelf: 'center' }}
-          thumbColor={value ? colors.onAccentFill : colors.textMuted}
-          trackColor={{ false: colors.border, true: colors.accentFill }}
+          thumbColor={value ? colors.switchThumb : colors.textMuted}
+          trackColor={{ false: colors.border, true: colors.accent }}
         />
       }
     />

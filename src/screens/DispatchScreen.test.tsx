@@ -148,3 +148,9 @@ test('a job opens offline', async () => {
 
   expect(await screen.findByText('Three cranes')).toBeOnTheScreen();
 });
+
+test('the date stepper names the month of a board that is over a week old', async () => {
+  await renderDispatch(createBoard({ date: '2026-12-29' }));
+
+  expect(await screen.findByText('Dec 29')).toBeOnTheScreen();
+});

@@ -48,3 +48,10 @@ test('last month’s pay by terminal stands beside the year before', async () =>
 
   expect(screen.getByLabelText('Husky: $400, a year earlier $200')).toBeOnTheScreen();
 });
+
+test('one shift is too little for a pace', async () => {
+  await renderTimebook({ path: 'stats', shifts: [createShift()] });
+
+  expect(await screen.findByText('792 to go for 800.')).toBeOnTheScreen();
+  expect(screen.queryByText(/At this pace/)).toBeNull();
+});

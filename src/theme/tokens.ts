@@ -17,6 +17,7 @@ const darkColors = {
   warningSubtle: '#38290A',
   danger: '#F87171',
   dangerSubtle: '#3B1414',
+  switchThumb: '#FFFFFF',
   backdrop: '#000000A6',
   shadow: '#00000066',
 };
@@ -41,6 +42,7 @@ const lightColors: Colors = {
   warningSubtle: '#FEF3C7',
   danger: '#B91C1C',
   dangerSubtle: '#FEE2E2',
+  switchThumb: '#FFFFFF',
   backdrop: '#11182780',
   shadow: '#11182729',
 };

@@ -9,6 +9,7 @@ import { Pill } from 'src/components/Pill';
 import { Column, Row } from 'src/components/Stack';
 import { Text } from 'src/components/Text';
 import { Touchable } from 'src/components/Touchable';
+import { useIsNarrow } from 'src/hooks/useIsNarrow';
 import { spacing } from 'src/theme/tokens';
 import { formatPortTime } from 'src/utils/portTime';
 import { joinDetails } from 'src/utils/text';
@@ -27,6 +28,7 @@ interface NoticeRowProps {
 export function NoticeRow({ notice, isUnread, nowMs }: NoticeRowProps): ReactNode {
   const navigation = useNavigation();
   const terminalName = useNoticeTerminalName(notice);
+  const isNarrow = useIsNarrow();
   const isExpired = getNoticeStatus(notice, nowMs) === 'expired';
   const validity = formatValidity(notice, nowMs);
   const color = isExpired ? 'textMuted' : 'text';
@@ -38,7 +40,7 @@ export function NoticeRow({ notice, isUnread, nowMs }: NoticeRowProps): ReactNod
     >
       <NoticeKindTile kind={notice.kind} isExpired={isExpired} />
       <Column fill gap="xs">
-        <Row gap="xs" wrap justify="space-between" align="flex-start">
+        <Row gap="xs" wrap={isNarrow} justify="space-between" align="flex-start">
           <Text variant="row" color={color} numberOfLines={3} style={styles.title}>
             {notice.title}
           </Text>

@@ -36,7 +36,7 @@ interface NextCallsProps {
 
 export function NextCalls({ calls, terminalsById }: NextCallsProps): ReactNode {
   return (
-    <Section title="Next calls">
+    <Section title="Schedule">
       {calls.length === 0 && (
         <Card>
           <Text color="textMuted">No calls on the schedule.</Text>

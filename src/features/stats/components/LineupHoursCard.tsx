@@ -17,6 +17,9 @@ import { calculateLineupHours, QUALIFYING_HOURS, type QualifyingTarget } from '.
 
 const [LOWER_TARGET_HOURS, UPPER_TARGET_HOURS] = QUALIFYING_HOURS;
 
+/** Less than a week's work says nothing about the year. */
+const MIN_PACE_MINUTES = 40 * MINUTES_PER_HOUR;
+
 function toBarPercent(hours: number): `${number}%` {
   return `${Math.min(hours / UPPER_TARGET_HOURS, 1) * 100}%`;
 }
@@ -77,7 +80,8 @@ export function LineupHoursCard(): ReactNode {
   const { year, minutes, projectedMinutes, targets } = lineupHours;
   const reachedTarget = targets.findLast((target) => target.remainingMinutes === 0);
   const openTargets = targets.filter((target) => target.remainingMinutes > 0);
-  const isShortOfPace = minutes > 0 && openTargets.some((target) => !target.projectedDate);
+  const hasPace = minutes >= MIN_PACE_MINUTES;
+  const isShortOfPace = hasPace && openTargets.some((target) => !target.projectedDate);
   const projectedHours = formatInteger(Math.floor(projectedMinutes / MINUTES_PER_HOUR));
 
   return (
@@ -95,7 +99,14 @@ export function LineupHoursCard(): ReactNode {
       }
     >
       <QualifyingBar hours={minutes / MINUTES_PER_HOUR} />
-      {minutes > 0 && openTargets.map((target) => <TargetLine key={target.hours} {...target} />)}
+      {minutes > 0 &&
+        openTargets.map((target) => (
+          <TargetLine
+            key={target.hours}
+            {...target}
+            projectedDate={hasPace ? target.projectedDate : null}
+          />
+        ))}
       {minutes === 0 && (
         <Text variant="caption" color="textMuted">
           Every hour you log this year counts toward 800 and 1,300.
