@@ -63,8 +63,6 @@ async def enqueue_push(
             User.deleted_at.is_(None),
             func.array_position(User.muted_push_topics, topic.value).is_(None),
         )
-        # In this order, consecutive rows go to the same pages of the outbox's indexes.
-        .order_by(PushRegistration.id)
         # The row locks keep a concurrent sign-out from breaking the foreign key.
         .with_for_update(read=True, key_share=True, of=PushRegistration)
     )
