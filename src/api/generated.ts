@@ -774,6 +774,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["ReferenceData"],
       }),
+      updatePremium: build.mutation<
+        UpdatePremiumApiResponse,
+        UpdatePremiumApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/premiums/${encodeURIComponent(String(queryArg.shiftType))}/${encodeURIComponent(String(queryArg.dayType))}`,
+          method: "PUT",
+          body: queryArg.premiumUpdate,
+        }),
+        invalidatesTags: ["ReferenceData"],
+      }),
       createHoliday: build.mutation<
         CreateHolidayApiResponse,
         CreateHolidayApiArg
@@ -1691,6 +1702,13 @@ export type ApplyRateIncreaseApiResponse =
 export type ApplyRateIncreaseApiArg = {
   rateIncrease: RateIncrease;
 };
+export type UpdatePremiumApiResponse =
+  /** status 200 Successful Response */ Premium;
+export type UpdatePremiumApiArg = {
+  shiftType: ShiftType;
+  dayType: DayType;
+  premiumUpdate: PremiumUpdate;
+};
 export type CreateHolidayApiResponse =
   /** status 201 Successful Response */ Holiday;
 export type CreateHolidayApiArg = {
@@ -2545,10 +2563,10 @@ export type JobCode = {
 };
 export type DayType = "weekday" | "weekendOrHoliday";
 export type Premium = {
-  shiftType: ShiftType;
-  dayType: DayType;
   rateFactorMillionths: number;
   otMultiplierMillionths: number;
+  shiftType: ShiftType;
+  dayType: DayType;
 };
 export type Holiday = {
   date: string;
@@ -2597,6 +2615,10 @@ export type RateIncrease = {
   effectiveFrom: string;
   /** Added to the base rate in effect on the day before. */
   increaseCents: number;
+};
+export type PremiumUpdate = {
+  rateFactorMillionths: number;
+  otMultiplierMillionths: number;
 };
 export type DispatchSchedule = {
   times: DispatchTime[];
@@ -3051,6 +3073,7 @@ export const {
   useCreateJobCodeMutation,
   useUpdateJobCodeMutation,
   useApplyRateIncreaseMutation,
+  useUpdatePremiumMutation,
   useCreateHolidayMutation,
   useUpdateHolidayMutation,
   useDeleteHolidayMutation,

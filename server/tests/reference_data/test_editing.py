@@ -24,6 +24,7 @@ JOB_CODE = {
     "rates": [RATE],
 }
 PAY_PERIOD = {"start": "2026-12-19", "end": "2026-12-25", "payday": "2026-12-31"}
+PREMIUM = {"rateFactorMillionths": 1_350_000, "otMultiplierMillionths": 1_200_000}
 INCREASE = {"effectiveFrom": "2028-07-01", "increaseCents": 200}
 
 
@@ -142,6 +143,22 @@ async def test_increase_skips_retired_codes(editor, get_job_code):
     response = await editor.post("/rate-increases", json=INCREASE)
 
     assert response.json() == {"jobCodeCount": 21}
+
+
+async def test_premium_is_edited(editor, get_table):
+    original_rows = await get_table("premiums")
+
+    await editor.put("/premiums/Night/weekday", json=PREMIUM)
+
+    changed_rows = [row for row in await get_table("premiums") if row not in original_rows]
+    assert changed_rows == [PREMIUM | {"shiftType": "Night", "dayType": "weekday"}]
+
+
+@pytest.mark.parametrize("factor", [999_999, 5_000_001])
+async def test_premium_out_of_range_is_refused(editor, factor):
+    body = PREMIUM | {"rateFactorMillionths": factor}
+
+    assert (await editor.put("/premiums/Night/weekday", json=body)).status_code == 422
 
 
 async def test_holiday_moves_to_another_date(editor, get_table):

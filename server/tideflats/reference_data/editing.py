@@ -16,6 +16,7 @@ from tideflats.reference_data.models import (
     JobCodeRecord,
     JobRateRecord,
     PayPeriodRecord,
+    PremiumRecord,
     TerminalRecord,
 )
 from tideflats.reference_data.schemas import (
@@ -26,6 +27,7 @@ from tideflats.reference_data.schemas import (
     JobCodeUpdate,
     JobRate,
     PayPeriod,
+    Premium,
     RateIncrease,
     Terminal,
     TerminalInput,
@@ -120,6 +122,11 @@ async def apply_rate_increase(db: AsyncSession, increase: RateIncrease) -> int:
             raise InvalidInputError(f"That takes {code} over ${MAX_RATE_CENTS // 100:,} an hour.")
         await db.merge(JobRateRecord(code=code, **rate.model_dump(by_alias=False)))
     return len(latest_rates)
+
+
+async def update_premium(db: AsyncSession, premium: Premium) -> None:
+    await _begin_change(db)
+    await db.merge(PremiumRecord(**premium.model_dump(by_alias=False)))
 
 
 async def create_holiday(db: AsyncSession, holiday: Holiday) -> None:

@@ -4,14 +4,18 @@ from fastapi import APIRouter, Request, Response
 
 from tideflats.auth.dependencies import EDITOR_ONLY, TokenSessionId
 from tideflats.core.context import Context, DatabaseSession
+from tideflats.core.enums import ShiftType
 from tideflats.core.http_cache import VersionCache
 from tideflats.reference_data import editing, service
 from tideflats.reference_data.schemas import (
+    DayType,
     DispatchSchedule,
     Holiday,
     JobCode,
     JobCodeUpdate,
     PayPeriod,
+    Premium,
+    PremiumUpdate,
     RateIncrease,
     RateIncreaseResult,
     ReferenceData,
@@ -64,6 +68,16 @@ async def update_job_code(db: DatabaseSession, code: str, body: JobCodeUpdate) -
 async def apply_rate_increase(db: DatabaseSession, body: RateIncrease) -> RateIncreaseResult:
     """The yearly raise, for all codes that are not retired."""
     return RateIncreaseResult(job_code_count=await editing.apply_rate_increase(db, body))
+
+
+@editor_router.put("/premiums/{shift_type}/{day_type}")
+async def update_premium(
+    db: DatabaseSession, shift_type: ShiftType, day_type: DayType, body: PremiumUpdate
+) -> Premium:
+    """A premium has no effective date, so the change also applies to past shifts."""
+    premium = Premium(shift_type=shift_type, day_type=day_type, **dict(body))
+    await editing.update_premium(db, premium)
+    return premium
 
 
 @editor_router.post("/holidays", status_code=201)

@@ -23,6 +23,7 @@ Name = Annotated[str, Field(min_length=1, max_length=60), AfterValidator(_requir
 ShiftMinutes = Annotated[int, Field(ge=0, le=MAX_SHIFT_MINUTES)]
 OvertimeMinutes = Annotated[int, Field(ge=0, le=MAX_OVERTIME_MINUTES)]
 RateCents = Annotated[int, Field(ge=0, le=MAX_RATE_CENTS)]
+FactorMillionths = Annotated[int, Field(ge=1_000_000, le=5_000_000)]
 
 
 class DayType(StrEnum):
@@ -48,8 +49,8 @@ class JobRate(ApiModel):
     base_rate_cents: RateCents
     skill_differential_cents: RateCents
     has_shift_premiums: bool
-    ot_multiplier_millionths: int = Field(
-        ge=1_000_000, le=5_000_000, description="Applies only without shift premiums."
+    ot_multiplier_millionths: FactorMillionths = Field(
+        description="Applies only without shift premiums."
     )
 
 
@@ -85,11 +86,14 @@ class RateIncreaseResult(ApiModel):
     job_code_count: int
 
 
-class Premium(ApiModel):
+class PremiumUpdate(ApiModel):
+    rate_factor_millionths: FactorMillionths
+    ot_multiplier_millionths: FactorMillionths
+
+
+class Premium(PremiumUpdate):
     shift_type: ShiftType
     day_type: DayType
-    rate_factor_millionths: int
-    ot_multiplier_millionths: int
 
 
 class Holiday(ApiModel):
