@@ -2,7 +2,7 @@ import datetime as dt
 
 import pytest
 
-from tideflats.spins.lookups import count_people
+from tideflats.spins.lookups import count_lookup
 
 
 async def search_by_name(client):
@@ -11,7 +11,7 @@ async def search_by_name(client):
 
 @pytest.fixture
 async def use_daily_limit(context, worker):
-    await count_people(context, worker.user, 250)
+    await count_lookup(context, worker.user, person_count=250)
 
 
 async def test_name_searches_show_at_most_250_people_a_day(editor, worker):

@@ -15,12 +15,10 @@ DAILY_PERSON_LIMIT = RateLimit(
 )
 
 
-async def count_lookup(context: AppContext, user: User) -> None:
-    """Count a look-up as one person, even if it finds nobody."""
+async def count_lookup(context: AppContext, user: User, *, person_count: int = 1) -> None:
+    """A look-up that finds nobody counts as one person."""
+    # By address, so that deleting the account and signing in again does not reset the counts.
     await enforce_rate_limit(context, HOURLY_LOOKUP_LIMIT, user.email)
-    await count_people(context, user, 1)
-
-
-async def count_people(context: AppContext, user: User, person_count: int) -> None:
-    # By address, so that deleting the account and signing in again does not reset the count.
-    await enforce_rate_limit(context, DAILY_PERSON_LIMIT, user.email, hit_count=person_count)
+    await enforce_rate_limit(
+        context, DAILY_PERSON_LIMIT, user.email, hit_count=max(person_count, 1)
+    )

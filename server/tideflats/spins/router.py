@@ -93,14 +93,13 @@ async def delete_spin_sheet(db: DatabaseSession, week_start: dt.date, spin_list:
 lift_router = APIRouter(prefix="/lift-list", tags=["LiftList"])
 
 
-@lift_router.post("/search", dependencies=[COUNTS_AS_LOOKUP])
+@lift_router.post("/search")
 async def search_lift_list(
     context: Context, db: DatabaseSession, user: CurrentUser, body: LiftListSearch
 ) -> LiftListMatches:
     """At most 20 entries, by exact number or by the start of a word of the last name."""
     matches = await lift_list.search_entries(db, body.query)
-    if len(matches.entries) > 1:  # The look-up itself has counted the first.
-        await lookups.count_people(context, user, len(matches.entries) - 1)
+    await lookups.count_lookup(context, user, person_count=len(matches.entries))
     return matches
 
 
