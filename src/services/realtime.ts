@@ -24,6 +24,7 @@ export const connectRealtime: ConnectRealtime = (baseUrl, token, handlers) => {
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   });
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let wasConnected = false;
 
   // Socket.IO retries transport failures itself, with backoff and jitter, but stops when the
   // server refuses or ends the connection, as it does while its database is down.
@@ -32,8 +33,16 @@ export const connectRealtime: ConnectRealtime = (baseUrl, token, handlers) => {
     retryTimer = setTimeout(() => socket.connect(), MAX_RECONNECT_DELAY_MS * Math.random());
   }
 
-  socket.on('connect', () => handlers.onConnectionChange(true));
-  socket.on('connect_error', retryAfterRefusal);
+  socket.on('connect', () => {
+    wasConnected = true;
+    handlers.onConnectionChange(true);
+  });
+  socket.on('connect_error', () => {
+    // This request fetches a missed board or, by failing, gives the shown one its "as of" banner.
+    if (wasConnected) handlers.onResourceChange('Boards');
+    wasConnected = false;
+    retryAfterRefusal();
+  });
   socket.on('disconnect', (reason) => {
     handlers.onConnectionChange(false);
     // The server closes the sockets of a revoked session. A request finds out, by its 401.
