@@ -4,6 +4,7 @@ import { api } from 'src/api/generated';
 import { useSessionRevocations } from 'src/features/auth/useSessionRevocations';
 import { useBackupSync } from 'src/features/backup/useBackupSync';
 import { useEntitlementQuery } from 'src/features/billing/useEntitlement';
+import { useQueryRetries } from 'src/features/realtime/useQueryRetries';
 import { useRealtime } from 'src/features/realtime/useRealtime';
 import { useRefetchTriggers } from 'src/features/realtime/useRefetchTriggers';
 import { useProfileSync } from 'src/features/profile/useProfileSync';
@@ -24,10 +25,15 @@ export function AppEffects(): ReactNode {
   useSessionRevocations();
 
   return (
-    <AccountGate guestFallback={null}>
+    <AccountGate guestFallback={<GuestEffects />}>
       <SignedInEffects />
     </AccountGate>
   );
+}
+
+function GuestEffects(): null {
+  useQueryRetries();
+  return null;
 }
 
 function SignedInEffects(): null {

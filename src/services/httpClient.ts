@@ -4,6 +4,8 @@ import { HttpError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
+/** How often callers repeat a request that failed in an outage. */
+export const RETRY_INTERVAL_MS = 15_000;
 
 export interface HttpRequest {
   url: string;

@@ -11,16 +11,16 @@ async function readTokens(secureStorage: SecureStorage): Promise<string[]> {
   return (await readJson<string[]>(secureStorage, STORAGE_KEY)) ?? [];
 }
 
-/** Resolves once `token` is stored. The request itself is not awaited. */
+/** Stores `token`. `useSessionRevocations` sends the request once the account has changed. */
 export function queueSessionRevocation(token: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { secureStorage, crashReporter }) => {
+  return async (_dispatch, _getState, { secureStorage }) => {
     const tokens = [...(await readTokens(secureStorage)), token];
     await secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
-    dispatch(sendSessionRevocations()).catch(crashReporter.captureException);
   };
 }
 
-export function sendSessionRevocations(): AppThunk<Promise<void>> {
+/** Resolves to false if a request failed, which leaves its token queued. */
+export function sendSessionRevocations(): AppThunk<Promise<boolean>> {
   return async (_dispatch, _getState, { secureStorage, httpClient }) => {
     for (const token of await readTokens(secureStorage)) {
       const isRevoked = await httpClient
@@ -29,10 +29,11 @@ export function sendSessionRevocations(): AppThunk<Promise<void>> {
           () => true,
           (error: unknown) => isApiError(error) && error.status === 401,
         );
-      if (!isRevoked) return;
+      if (!isRevoked) return false;
 
       const remainingTokens = (await readTokens(secureStorage)).filter((other) => other !== token);
       await secureStorage.setItem(STORAGE_KEY, JSON.stringify(remainingTokens));
     }
+    return true;
   };
 }

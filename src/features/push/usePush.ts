@@ -8,9 +8,10 @@ import { selectIsRealtimeConnected } from 'src/features/realtime/realtimeSlice';
 import { useAppDispatch, useAppSelector } from 'src/hooks/redux';
 import { useIsForeground } from 'src/hooks/useIsForeground';
 import { useIsOnline } from 'src/hooks/useIsOnline';
+import { useRetryCount } from 'src/hooks/useRetryCount';
 import { useServices } from 'src/hooks/useServices';
 
-import { pushReset } from './pushSlice';
+import { pushReset, selectPushStatus } from './pushSlice';
 import { registerPush } from './pushThunks';
 
 /** Keeps this phone registered, and opens the board or notice of a tapped notification. */
@@ -27,6 +28,7 @@ function usePushRegistration(): void {
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   const isServerReachable = useAppSelector(selectIsRealtimeConnected);
+  const retryCount = useRetryCount(useAppSelector(selectPushStatus) === 'failed' && isOnline);
 
   // A registration ends with its session, so the next session has to register again.
   useEffect(() => {
@@ -36,7 +38,15 @@ function usePushRegistration(): void {
   // Permission and token can change in the background, and a better signal is a reason to retry.
   useEffect(() => {
     if (hasValidSession && isOnboarded && isForeground) void dispatch(registerPush());
-  }, [dispatch, hasValidSession, isOnboarded, isForeground, isOnline, isServerReachable]);
+  }, [
+    dispatch,
+    hasValidSession,
+    isOnboarded,
+    isForeground,
+    isOnline,
+    isServerReachable,
+    retryCount,
+  ]);
 }
 
 function usePushListeners(): void {

@@ -3,32 +3,16 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from 'src/testing/appState';
 import { createBoard } from 'src/testing/boardFixtures';
 import { setClock } from 'src/testing/clock';
+import { spyOnIntervals } from 'src/testing/intervals';
 import { renderApp } from 'src/testing/renderApp';
 import { ErrorResponse } from 'src/testing/testServices';
 
-const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
-const clearIntervalSpy = jest.spyOn(globalThis, 'clearInterval');
+const { listIntervalCallbacks, fireIntervals } = spyOnIntervals();
 
 beforeEach(() => {
   setClock('2027-01-12T05:00:00-08:00');
   setAppState('active');
-  setIntervalSpy.mockClear();
-  clearIntervalSpy.mockClear();
 });
-
-function listIntervalCallbacks(intervalMs) {
-  const clearedTimers = clearIntervalSpy.mock.calls.map(([timer]) => timer);
-  const { calls, results } = setIntervalSpy.mock;
-  return calls
-    .filter(([, delayMs], index) => {
-      return delayMs === intervalMs && !clearedTimers.includes(results[index].value);
-    })
-    .map(([callback]) => callback);
-}
-
-function fireIntervals(intervalMs) {
-  return act(async () => listIntervalCallbacks(intervalMs).forEach((callback) => callback()));
-}
 
 async function renderEmptyDispatch() {
   const phone = await renderApp();

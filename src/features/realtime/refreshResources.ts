@@ -3,6 +3,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { baseApi } from 'src/api/baseApi';
 import { addTagTypes, api } from 'src/api/generated';
 import { isApiError } from 'src/services/apiError';
+import { RETRY_INTERVAL_MS } from 'src/services/httpClient';
 
 import { resourceChanged } from './realtimeSlice';
 
@@ -15,7 +16,6 @@ type ApiThunk<Result = void> = ThunkAction<
 >;
 
 const POLL_INTERVAL_MS = 60_000;
-const RETRY_INTERVAL_MS = 15_000;
 
 export function refreshResources(tags: readonly string[]): ApiThunk {
   return (dispatch) => {
@@ -27,7 +27,7 @@ export function refreshResources(tags: readonly string[]): ApiThunk {
 }
 
 /** Refetches the tags of the queries that got no answer or a 5xx. */
-function retryFailedQueries(): ApiThunk {
+export function retryFailedQueries(): ApiThunk {
   return (dispatch, getState) => {
     const state = getState();
     const failedTags = addTagTypes.filter((tag) =>
