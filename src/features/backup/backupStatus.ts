@@ -57,7 +57,7 @@ export function getBackupStatus(
     return {
       kind: 'waiting',
       label: `${formatCount(waitingChangeCount, 'change')} waiting`,
-      detail: 'Saved on this phone. Backup carries on by itself when you have a signal.',
+      detail: 'Saved on this phone. Backup carries on by itself as soon as it can.',
     };
   }
   if (summary.lastSyncedAt === null) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { Banner } from 'src/components/Banner';
@@ -55,7 +55,7 @@ function SyncControls({ label }: { label: string }): ReactNode {
           { label: 'Waiting', value: formatInteger(waitingChangeCount) },
         ]}
       />
-      {failure?.isTransient && <Banner icon={WifiOff} message={failure.message} />}
+      {failure?.isTransient && <Banner icon={CircleAlert} message={failure.message} />}
       <Button
         variant="secondary"
         label="Sync now"
