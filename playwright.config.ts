@@ -19,7 +19,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/faults/**'] },
+    { name: 'faults', testDir: 'e2e/faults', timeout: 360_000 },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 1.5 } },
   ],
 });

@@ -1,18 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import { createPost, reportContent } from './support/community';
+import { createPost, getPostRow, reportContent, writePost } from './support/community';
 import { expect, test } from './support/fixtures';
-
-function getPostRow(page: Page, title: string) {
-  return page.getByRole('button', { name: new RegExp(title) });
-}
-
-async function writePost(page: Page, title: string) {
-  await page.getByRole('button', { name: 'Write a post' }).click();
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await page.getByRole('textbox', { name: 'Message' }).fill('Details inside.');
-  await page.getByRole('button', { name: 'Post', exact: true }).click();
-}
 
 test('acceptance check 10: three reports take a post off the list for the others', async ({
   phone,

@@ -25,24 +25,8 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-/** Starts the real API and worker on a PostgreSQL database that `stop` drops. */
-export async function startTestServer({ hasSampleData = true } = {}): Promise<TestServer> {
-  const serverProcess = spawn(
-    PYTHON_PATH,
-    ['-m', 'dev', 'disposable', hasSampleData ? '--sample-data' : '--no-sample-data'],
-    { cwd: SERVER_DIRECTORY, stdio: ['ignore', 'pipe', 'inherit'] },
-  );
-  const { url, databaseUrl } = await new Promise<Pick<TestServer, 'url' | 'databaseUrl'>>(
-    (resolve, reject) => {
-      createInterface(serverProcess.stdout).on('line', (line) => {
-        if (line.startsWith('{"url"')) resolve(JSON.parse(line));
-      });
-      serverProcess.on('error', reject);
-      serverProcess.on('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
-    },
-  );
-
-  const sendRequest: TestServer['sendRequest'] = async (method, path, { body, token } = {}) => {
+export function createRequestSender(url: string): TestServer['sendRequest'] {
+  return async (method, path, { body, token } = {}) => {
     const response = await fetch(url + path, {
       method,
       body: JSON.stringify(body),
@@ -55,7 +39,34 @@ export async function startTestServer({ hasSampleData = true } = {}): Promise<Te
     if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
     return JSON.parse(text || 'null');
   };
+}
 
+/** Starts the real API and worker on a PostgreSQL database that `stop` drops. */
+export function startTestServer({ hasSampleData = true } = {}): Promise<TestServer> {
+  const sampleDataOption = hasSampleData ? '--sample-data' : '--no-sample-data';
+  return startPythonServer('dev', ['disposable', sampleDataOption]);
+}
+
+/** Runs a module that serves the API with the /dev routes, and prints its addresses when ready. */
+export async function startPythonServer(
+  moduleName: string,
+  moduleArguments: string[] = [],
+): Promise<TestServer> {
+  const serverProcess = spawn(PYTHON_PATH, ['-m', moduleName, ...moduleArguments], {
+    cwd: SERVER_DIRECTORY,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const { url, databaseUrl } = await new Promise<Pick<TestServer, 'url' | 'databaseUrl'>>(
+    (resolve, reject) => {
+      createInterface(serverProcess.stdout).on('line', (line) => {
+        if (line.startsWith('{"url"')) resolve(JSON.parse(line));
+      });
+      serverProcess.on('error', reject);
+      serverProcess.on('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
+    },
+  );
+
+  const sendRequest = createRequestSender(url);
   return {
     url,
     databaseUrl,

@@ -1,3 +1,5 @@
+import type { Locator, Page } from '@playwright/test';
+
 import type { ContentType, PostInput } from 'src/api/generated';
 
 import type { TestServer } from '../../dev/testing/testServer';
@@ -29,4 +31,16 @@ export async function reportContent(
       body: { contentType, contentId, reason: 'spam' },
     });
   }
+}
+
+export function getPostRow(page: Page, title: string): Locator {
+  return page.getByRole('button', { name: new RegExp(title) });
+}
+
+/** Fills in and sends a new post from the Community tab. */
+export async function writePost(page: Page, title: string): Promise<void> {
+  await page.getByRole('button', { name: 'Write a post' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Details inside.');
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
 }

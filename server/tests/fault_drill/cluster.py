@@ -25,6 +25,10 @@ class Cluster:
     def database_url(self) -> str:
         return f"postgresql://drill@{LOOPBACK_HOST}:{self.port}/postgres"
 
+    @property
+    def is_running(self) -> bool:
+        return (self.directory / "data/postmaster.pid").exists()
+
     async def start(self) -> None:
         options = f"-h {LOOPBACK_HOST} -p {self.port} -c unix_socket_directories=''"
         await self.run_tool("pg_ctl", "start", "--log=server.log", f"--options={options}")
@@ -63,5 +67,5 @@ async def start_cluster() -> AsyncIterator[Cluster]:
         try:
             yield cluster
         finally:
-            if (cluster.directory / "data/postmaster.pid").exists():
+            if cluster.is_running:
                 await cluster.crash()

@@ -6,12 +6,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import httpx2
-import pyais
 from aiosmtpd.handlers import Sink
-from aiosmtpd.smtp import SMTP
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
-from dev.processes import LOOPBACK_HOST, ApiProcess, find_free_port
+from dev.processes import LOOPBACK_HOST, ApiProcess
 from tests.boards.builders import build_board_input, build_job
 from tests.fault_drill.deployment import Deployment
 from tests.fault_drill.sync_load import SyncingPhone
@@ -97,10 +95,9 @@ async def kill_api_during_publish(deployment: Deployment) -> str:
     board = build_board_input()
 
     # The audit record is the transaction's last write, so this holds it just before the commit.
-    async with deployment.context.database.begin() as db:
-        await db.execute(text("LOCK TABLE audit_records"))
+    async with deployment.block_writes("audit_records"):
         request = asyncio.create_task(editor.post("/boards", json=board))
-        await wait_until(lambda: db.scalar(text("SELECT count(*) FROM pg_locks WHERE NOT granted")))
+        await deployment.wait_for_blocked_writes()
         api.process.kill()
         await asyncio.wait([request])
     assert isinstance(request.exception(), httpx2.TransportError)
@@ -166,39 +163,25 @@ async def stop_smtp_server(deployment: Deployment) -> str:
     refused = await request_passcode()
     async with await loop.create_server(asyncio.Protocol, LOOPBACK_HOST, deployment.smtp_port):
         unanswered = await request_passcode()
-    async with await loop.create_server(
-        lambda: SMTP(Sink(), hostname="localhost"), LOOPBACK_HOST, deployment.smtp_port
-    ):
+    async with deployment.serve_smtp(Sink()):
         assert (await request_passcode()).is_success
     assert refused.json()["code"] == unanswered.json()["code"] == "mail_unavailable"
     return f"stopped and silent servers both gave “{refused.json()['message']}”; then mail resumed"
 
 
 async def stop_ais_feed(deployment: Deployment) -> str:
-    port = find_free_port()
-    api, _ = await asyncio.gather(
-        deployment.start_api(),
-        deployment.start_worker(AIS_ADDRESSES=f'["tcp://{LOOPBACK_HOST}:{port}"]'),
-    )
+    api, _ = await asyncio.gather(deployment.start_api(), deployment.start_worker())
     client = await deployment.create_client(api)
-    report = {"type": 1, "mmsi": 366_000_001, "lat": 47.29, "lon": -122.43, "speed": 9}
-    sentence = f"{pyais.encode_dict(report, sentence_type='VDM')[0]}\r\n".encode()
 
     async def get_last_message_time() -> str | None:
         time: str | None = (await client.get("/vessels")).json()["lastFeedMessageAt"]
         return time
 
     async def serve_feed_until_newer(previous_time: str | None) -> None:
-        async def send_reports(_: asyncio.StreamReader, writer: asyncio.StreamWriter) -> None:
-            while server.is_serving():
-                writer.write(sentence)
-                await asyncio.sleep(0.5)
-            writer.close()
-
         async def has_newer_message() -> bool:
             return await get_last_message_time() != previous_time
 
-        async with await asyncio.start_server(send_reports, LOOPBACK_HOST, port) as server:
+        async with deployment.serve_ais_feed():
             await wait_until(has_newer_message, RECOVERY_TIMEOUT_SECONDS)
 
     await serve_feed_until_newer(None)
