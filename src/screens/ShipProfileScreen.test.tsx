@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createBoard, createJob } from 'src/testing/boardFixtures';
 import { setClock } from 'src/testing/clock';
+import { inertPush } from 'src/testing/inertPush';
 import { renderApp } from 'src/testing/renderApp';
 import { renderTimebook } from 'src/testing/renderTimebook';
 import { createPhoto, createVesselProfile, SHIP_FIXTURE_TIME } from 'src/testing/shipFixtures';
@@ -100,10 +101,29 @@ test('the uploader sees a hidden photo as under review', async () => {
   expect(await screen.findByText('Under review')).toBeOnTheScreen();
 });
 
-test('another member’s photo can be reported but not deleted', async () => {
+test('another member’s photo cannot be deleted', async () => {
+  await renderProfile({ photos: [createPhoto()] });
+
+  fireEvent.press(await screen.findByLabelText('Photo 1 of 1'));
+
+  await screen.findByLabelText('Report photo');
+  expect(screen.queryByLabelText('Delete photo')).toBeNull();
+});
+
+test('the photo viewer does not cover a screen that a notification opens', async () => {
+  const onOpen = jest.fn(inertPush.onOpen);
+  await renderProfile({ photos: [createPhoto()], services: { push: { ...inertPush, onOpen } } });
+  fireEvent.press(await screen.findByLabelText('Photo 1 of 1'));
+  const [tapNotification] = onOpen.mock.lastCall;
+
+  act(() => tapNotification({ boardId: 'board' }));
+
+  expect(screen.queryByLabelText('Report photo', { includeHiddenElements: true })).toBeNull();
+});
+
+test('another member’s photo can be reported', async () => {
   await renderProfile({ photos: [createPhoto()] });
   fireEvent.press(await screen.findByLabelText('Photo 1 of 1'));
-  expect(screen.queryByLabelText('Delete photo')).toBeNull();
 
   fireEvent.press(screen.getByLabelText('Report photo'));
 
