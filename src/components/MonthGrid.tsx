@@ -55,7 +55,7 @@ export function MonthGrid({
           label="Previous month"
           onPress={() => onChangeMonth(getMonthStart(month, -1))}
         />
-        <Text role="heading" variant="row">
+        <Text role="heading" variant="row" align="center" style={styles.heading}>
           {formatMonthYear(month)}
         </Text>
         <IconButton
@@ -105,6 +105,7 @@ export function MonthGrid({
 }
 
 const useStyles = createStylesHook(({ colors, spacing, radius }) => ({
+  heading: { flexShrink: 1 },
   weekday: { flex: 1, textAlign: 'center', paddingVertical: spacing.xs },
   day: {
     flex: 1,

@@ -60,7 +60,7 @@ export function PeriodPicker({ period, today, onChange }: PeriodPickerProps): Re
             label={`Previous ${period.unit}`}
             onPress={() => onChange({ ...period, offset: period.offset - 1 })}
           />
-          <Text role="heading" variant="row">
+          <Text role="heading" variant="row" align="center" style={{ flexShrink: 1 }}>
             {formatCalendarPeriod(period.unit, start)}
           </Text>
           <IconButton
