@@ -36,7 +36,7 @@ export function FilePicker(props: FilePickerProps): ReactNode {
     <div className="file-picker" data-active={isDraggingOver || !!file}>
       <Icon size={28} />
       <strong>{file?.name ?? label}</strong>
-      <span className="caption">{file ? 'Drop or choose another file to replace it' : hint}</span>
+      <span className="caption">{file ? 'Drop or choose another to replace it' : hint}</span>
       {!!reading.error && (
         <span className="field-error" role="alert">
           That file couldn’t be opened. Close it in other programs, then choose it again.

@@ -61,7 +61,12 @@ export function SiteHeader({ isSignedIn, isEditor }: SiteHeaderProps): ReactNode
               ]}
             />
           </nav>
-          {isEditor && <DeskNavigation />}
+          {isEditor && (
+            <div>
+              <div className="nav-title">Desk</div>
+              <DeskNavigation />
+            </div>
+          )}
         </Dialog>
       )}
     </header>

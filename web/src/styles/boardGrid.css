@@ -65,3 +65,11 @@
   color: var(--tone);
   font-size: 0.8125rem;
 }
+
+/* On a narrow screen the message wraps, and stays in view while the grid scrolls sideways. */
+.board-grid-issue p {
+  position: sticky;
+  left: 10px;
+  width: fit-content;
+  max-width: calc(100vw - 98px);
+}

@@ -1,6 +1,6 @@
 .card {
   min-width: 0;
-  padding: 20px;
+  padding: clamp(16px, 4vw, 20px);
   border: var(--outline);
   border-radius: var(--radius-card);
   background: var(--surface);
@@ -121,6 +121,18 @@ button.list-row[aria-current='true'] {
   .list-row-chevron {
     display: none;
   }
+
+  .list-row {
+    padding-inline: 12px;
+  }
+
+  .list-row-title {
+    font-size: 0.9375rem;
+  }
+
+  .list-row .value {
+    font-size: 1.125rem;
+  }
 }
 
 .tile {
@@ -181,15 +193,24 @@ button.list-row[aria-current='true'] {
   gap: 4px;
 }
 
+.summary-card > .row {
+  flex-wrap: nowrap;
+}
+
 .summary-bar {
   display: flex;
-  margin-top: 12px;
+  flex-wrap: wrap;
+  row-gap: 12px;
   text-align: center;
+}
+
+.summary-card > .summary-bar {
+  margin-top: 12px;
 }
 
 .summary-bar > div {
   display: flex;
-  flex: 1;
+  flex: 1 1 72px;
   flex-direction: column-reverse;
   justify-content: flex-end;
   padding: 0 4px;

@@ -1,4 +1,5 @@
 .dialog {
+  --gutter: clamp(16px, 5vw, 24px);
   width: 580px;
   max-width: calc(100vw - 24px);
   max-height: calc(100dvh - 24px);
@@ -9,6 +10,8 @@
   color: inherit;
   box-shadow: 0 24px 64px var(--shadow);
   overscroll-behavior: contain;
+  /* Keeps a focused field and its label clear of the header. */
+  scroll-padding-top: 104px;
 }
 
 .dialog::backdrop {
@@ -28,12 +31,16 @@
 }
 
 .dialog-header {
+  position: sticky;
+  z-index: 1;
+  top: 0;
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 8px;
   min-height: 68px;
-  padding: 12px 12px 4px 24px;
+  padding: 12px 12px 4px var(--gutter);
+  background: var(--background);
 }
 
 .dialog-header h2 {
@@ -46,9 +53,15 @@
   display: flex;
   flex-direction: column;
   gap: 16px;
-  padding: 4px 24px 24px;
+  padding: 4px var(--gutter) var(--gutter);
 }
 
 .dialog[data-size='drawer'] .dialog-body {
   padding-inline: 12px;
+}
+
+@media (width < 520px) {
+  .dialog .row.end > .button {
+    flex-grow: 1;
+  }
 }

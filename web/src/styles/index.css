@@ -1,5 +1,6 @@
 /* The colours are custom properties that useColorScheme sets from the app's tokens. */
 @import './base.css';
+@import './site.css';
 @import './layout.css';
 @import './buttons.css';
 @import './forms.css';
@@ -9,6 +10,7 @@
 @import './tables.css';
 @import './boardGrid.css';
 @import './calendar.css';
+@import './statement.css';
 @import './pages.css';
 @import './home.css';
 @import './print.css';

@@ -134,7 +134,7 @@ a.status-tile:hover {
 
 .fact-list {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(120px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(120px, 45%), 1fr));
   gap: 16px;
 }
 
@@ -159,32 +159,6 @@ a.status-tile:hover {
   display: grid;
   gap: 8px;
   padding-left: 20px;
-}
-
-.statement {
-  gap: 24px;
-}
-
-.statement h2 {
-  font-size: 1.25rem;
-}
-
-.statement-table {
-  overflow-x: auto;
-}
-
-.statement-table :is(th, td) {
-  padding: 6px 8px;
-  border-bottom: var(--outline);
-}
-
-.statement-table td:not([data-format='wrap']) {
-  white-space: nowrap;
-}
-
-.statement-table tfoot td {
-  border-bottom: 0;
-  font-weight: 700;
 }
 
 .dispatch-controls > * {
@@ -217,14 +191,6 @@ a.status-tile:hover {
   margin-top: 8px;
 }
 
-.statement-table td:first-child {
-  width: 22%;
-}
-
-.statement-table td[data-format='number'] {
-  width: 13%;
-}
-
 .filter-panel .search-field {
   flex: none;
 }
@@ -235,5 +201,15 @@ a.status-tile:hover {
     gap: 8px 20px;
     padding: 16px;
     box-shadow: none;
+  }
+
+  .action-bar > :first-child,
+  .card-actions > .caption {
+    flex-basis: 100%;
+  }
+
+  .action-bar > .row,
+  :is(.action-bar, .card-actions) .button {
+    flex-grow: 1;
   }
 }

@@ -103,6 +103,11 @@ thead th {
     min-width: 0;
   }
 
+  /* An end-aligned line would lose its ellipsis. */
+  .data-table td[data-format='long'] > div {
+    text-align: start;
+  }
+
   .data-table td[data-header]:not(:first-child)::before {
     content: attr(data-header);
     flex: none;

@@ -155,8 +155,10 @@ const GridRow = memo(function GridRow({
       {issues.map(({ tone, column, message }, index) => (
         <tr key={index} data-tone={tone}>
           <td id={`${id}-${index}`} className="board-grid-issue" colSpan={BOARD_COLUMNS.length + 2}>
-            <strong>{BOARD_COLUMNS.find(({ name }) => name === column)?.label ?? 'Row'}:</strong>{' '}
-            {message}
+            <p>
+              <strong>{BOARD_COLUMNS.find(({ name }) => name === column)?.label ?? 'Row'}:</strong>{' '}
+              {message}
+            </p>
           </td>
         </tr>
       ))}

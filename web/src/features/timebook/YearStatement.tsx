@@ -119,7 +119,7 @@ function StatementTable({ headers, rows, totals }: StatementTableProps): ReactNo
                 {header}
               </th>
             ))}
-            {['Hours', 'Overtime', 'Gross'].map((header) => (
+            {['Hours', 'OT', 'Gross'].map((header) => (
               <th key={header} scope="col" data-format="number">
                 {header}
               </th>

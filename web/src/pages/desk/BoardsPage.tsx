@@ -34,7 +34,7 @@ export function BoardsPage(): ReactNode {
   return (
     <Page
       title="Boards"
-      description="The newest 100. A correction replaces the board, and withdrawing it brings that one back."
+      description="The newest 100. Correcting a board publishes a new version in its place."
       actions={
         <LinkButton variant="primary" icon={Send} to="/desk/boards/new">
           Publish a board

@@ -101,45 +101,45 @@ function SpinWeek({ spins }: { spins: WorkerSpins }): ReactNode {
 
   return (
     <div className="split">
+      <SummaryCard
+        label="Today"
+        figure={
+          todaysDay?.status === 'ranked' ? todayText : <span className="value">{todayText}</span>
+        }
+      >
+        <SummaryBar
+          items={SPIN_LISTS.map((spinList) => ({
+            label: `${spinList} list`,
+            value: getPosition(todaysDay, spinList)?.toString() ?? '—',
+          }))}
+        />
+      </SummaryCard>
       <div className="stack">
-        <SummaryCard
-          label="Today"
-          figure={
-            todaysDay?.status === 'ranked' ? todayText : <span className="value">{todayText}</span>
-          }
-        >
-          <SummaryBar
-            items={SPIN_LISTS.map((spinList) => ({
-              label: `${spinList} list`,
-              value: getPosition(todaysDay, spinList)?.toString() ?? '—',
-            }))}
-          />
-        </SummaryCard>
+        <div className="card list">
+          {week.map(({ date, day }) => (
+            <ListRow
+              key={date}
+              tile={
+                <>
+                  <small>{formatShortWeekday(date)}</small>
+                  {getDayOfMonth(date)}
+                </>
+              }
+              title={
+                <>
+                  {date === today ? 'Today' : formatWeekday(date)}
+                  {bestSpin?.date === date && <Pill tone="success">Best</Pill>}
+                </>
+              }
+              trailing={
+                <span className={day?.status === 'ranked' ? 'value' : 'caption'}>
+                  {formatSpinDay(day)}
+                </span>
+              }
+            />
+          ))}
+        </div>
         <WatchList />
-      </div>
-      <div className="card list">
-        {week.map(({ date, day }) => (
-          <ListRow
-            key={date}
-            tile={
-              <>
-                <small>{formatShortWeekday(date)}</small>
-                {getDayOfMonth(date)}
-              </>
-            }
-            title={
-              <>
-                {date === today ? 'Today' : formatWeekday(date)}
-                {bestSpin?.date === date && <Pill tone="success">Best</Pill>}
-              </>
-            }
-            trailing={
-              <span className={day?.status === 'ranked' ? 'value' : 'caption'}>
-                {formatSpinDay(day)}
-              </span>
-            }
-          />
-        ))}
       </div>
     </div>
   );
