@@ -87,6 +87,15 @@ test('a browser that blocks site data can still sign in', async ({ website, serv
   await expect(website.page.getByRole('heading', { name: 'Dispatch' })).toBeVisible();
 });
 
+test('a page whose script cannot be loaded offers a reload', async ({ website }) => {
+  await website.openSignedIn('/my/account');
+  await website.page.route('**/assets/*', (route) => route.abort());
+
+  await website.page.getByRole('link', { name: 'Timebook', exact: true }).click();
+
+  await expect(website.page.getByRole('button', { name: 'Reload' })).toBeVisible();
+});
+
 test('a passcode signs in at the page that was asked for', async ({ website, server }) => {
   await website.open('/my/spins');
 

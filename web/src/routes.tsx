@@ -18,7 +18,9 @@ import { TapesPage } from './pages/worker/TapesPage';
 
 /** Loads a page's script when its path is first opened. */
 function createLazyRoute(path: string, load: () => Promise<ComponentType>): RouteObject {
-  return { path, lazy: { Component: load }, HydrateFallback: () => null };
+  // The router would render nothing for a `load` that rejects.
+  const loadPage = (): Promise<ComponentType> => load().catch(() => ErrorPage);
+  return { path, lazy: { Component: loadPage }, HydrateFallback: () => null };
 }
 
 function createDeskRoute(path: string, name: keyof typeof deskPages): RouteObject {

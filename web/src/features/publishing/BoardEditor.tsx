@@ -2,7 +2,11 @@ import { CircleAlert, RotateCcw, Send } from 'lucide-react';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { flushSync } from 'react-dom';
 
-import { type BoardPublication, usePublishBoardTableMutation } from 'src/api/generated';
+import {
+  type BoardPublication,
+  useGetReferenceDataQuery,
+  usePublishBoardTableMutation,
+} from 'src/api/generated';
 import { BOARD_KIND_LABELS } from 'src/features/dispatch/boardSummary';
 import { useDebouncedValue } from 'src/hooks/useDebouncedValue';
 import { sumBy } from 'src/utils/collections';
@@ -14,7 +18,6 @@ import { DiscardDialog, LeavePrompt } from 'web/components/ConfirmDialog';
 import { EmptyState } from 'web/components/EmptyState';
 import { Checkbox } from 'web/components/forms/Field';
 import { createOptions, SegmentedControl } from 'web/components/SegmentedControl';
-import { useAccount } from 'web/features/auth/account';
 import { type BoardIdentity, formatIdentity } from 'web/features/dispatch/boardIdentity';
 import { BoardJobs, BoardTotalsBar } from 'web/features/dispatch/BoardJobs';
 import { useAsyncAction } from 'web/hooks/useAsyncAction';
@@ -36,10 +39,11 @@ interface BoardCheck {
   retry: () => void;
 }
 
-/** Sends the rows as a dry run when the typing pauses, and when a terminal or job code changes. */
+/** Sends the rows as a dry run whenever the typing pauses. */
 function useBoardCheck(identity: BoardIdentity, rows: BoardRow[]): BoardCheck {
   const [publishBoardTable] = usePublishBoardTableMutation();
-  const { referenceData } = useAccount();
+  // Refetched when a terminal or job code changes, on reconnecting and on signing in again.
+  const { fulfilledTimeStamp: referenceDataFetchedAt } = useGetReferenceDataQuery();
   const checkedRows = useDebouncedValue(rows);
 
   const { data, error, isPending, retry } = useAsyncResult(
@@ -53,7 +57,7 @@ function useBoardCheck(identity: BoardIdentity, rows: BoardRow[]): BoardCheck {
       ]);
       return { publication, issuesByRowId };
     }, [identity, checkedRows, publishBoardTable]),
-    referenceData,
+    referenceDataFetchedAt,
   );
 
   return {
