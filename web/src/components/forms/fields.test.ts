@@ -1,5 +1,6 @@
 import {
   defineFactor,
+  defineHours,
   defineInstant,
   defineMoney,
   defineNumber,
@@ -30,6 +31,14 @@ test('a fraction of a cent is refused, not rounded', () => {
 
 test.each(['1e3', '0x10', '47,27', '-'])('%s is not a number', (text) => {
   expect(getFieldTextError(defineNumber('Latitude'), text)).toBe('Enter a number.');
+});
+
+test.each([
+  ['5885', 'Enter 0.00 to 1000.00.', defineMoney('Rate')],
+  ['13', 'Enter 0 to 12.', defineHours('Paid hours')],
+  ['0.5', 'Enter 1 to 5.', defineFactor('Multiplier')],
+])('%s is refused in the unit that was typed: %s', (text, expectedMessage, field) => {
+  expect(getFieldTextError(field, text)).toBe(expectedMessage);
 });
 
 test('an empty required field is an error', () => {

@@ -1,7 +1,8 @@
 // Each definition converts between one property of an API body and the text of its control.
 // Ranges and lengths are the server's rules, and the form shows its refusals beside the fields.
+// Only money, hours and factors repeat theirs: the server states them in cents, minutes, millionths.
 import { formatMoneyInput, parseMoney } from 'src/features/pay/moneyInput';
-import { formatHours, parseHours } from 'src/utils/hours';
+import { formatHours, MINUTES_PER_HOUR, parseHours } from 'src/utils/hours';
 import { isPlainDate } from 'src/utils/plainDate';
 import { getPortClockTime, getPortDate, toInstantMs } from 'src/utils/portTime';
 
@@ -12,6 +13,8 @@ export interface FieldSettings {
   isHalfWidth?: boolean;
   /** The height of a text area, in lines. */
   rowCount?: number;
+  /** Inclusive, in the unit of the API's value. */
+  range?: { min: number; max: number };
 }
 
 export interface FieldDefinition<Value> extends FieldSettings {
@@ -88,6 +91,7 @@ export function defineMoney(label: string, settings?: FieldSettings): FieldDefin
   return {
     ...defineNumber(label, settings),
     inputMode: 'decimal',
+    range: settings?.range ?? { min: 0, max: 100_000 },
     format: formatMoneyInput,
     parse: (text) => parseMoney(text) ?? undefined,
     invalidMessage: 'Enter dollars and cents, like 58.85.',
@@ -98,6 +102,7 @@ export function defineMoney(label: string, settings?: FieldSettings): FieldDefin
 export function defineHours(label: string, settings?: FieldSettings): FieldDefinition<number> {
   return {
     ...defineNumber(label, settings),
+    range: settings?.range ?? { min: 0, max: 12 * MINUTES_PER_HOUR },
     format: formatHours,
     parse: (text) => parseHours(text) ?? undefined,
     invalidMessage: 'Enter hours, like 8, 8.5 or 8:30.',
@@ -110,6 +115,7 @@ export function defineFactor(label: string, settings?: FieldSettings): FieldDefi
   return {
     ...numberField,
     inputMode: 'decimal',
+    range: { min: 1_000_000, max: 5_000_000 },
     format: (millionths) => String(millionths / 1_000_000),
     parse(text) {
       const factor = numberField.parse(text);
@@ -174,5 +180,12 @@ export function getFieldTextError(
   if (text === '' && !field.isOptional) {
     return field.control === 'select' ? 'Choose one.' : 'Fill this in.';
   }
-  return field.parse(text) === undefined ? (field.invalidMessage ?? 'Check this.') : undefined;
+  const value = field.parse(text);
+  if (value === undefined) return field.invalidMessage ?? 'Check this.';
+  const { range } = field;
+  const isOutOfRange =
+    range && typeof value === 'number' && (value < range.min || value > range.max);
+  return isOutOfRange
+    ? `Enter ${field.format(range.min)} to ${field.format(range.max)}.`
+    : undefined;
 }

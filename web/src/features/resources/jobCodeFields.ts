@@ -1,4 +1,5 @@
 import type { JobCodeUpdate, JobRate } from 'src/api/generated';
+import { MINUTES_PER_HOUR } from 'src/utils/hours';
 import {
   defineCheckbox,
   defineDate,
@@ -12,7 +13,9 @@ import {
 export const JOB_CODE_FIELDS: FieldDefinitions<Omit<JobCodeUpdate, 'rates' | 'isRetired'>> = {
   title: defineText('Title'),
   standardMinutes: defineHours('Standard hours'),
-  standardOtMinutes: defineHours('Standard overtime'),
+  standardOtMinutes: defineHours('Standard overtime', {
+    range: { min: 0, max: 8 * MINUTES_PER_HOUR },
+  }),
 };
 
 export const JOB_RATE_FIELDS: FieldDefinitions<JobRate> = {

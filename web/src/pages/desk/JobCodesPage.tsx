@@ -154,7 +154,10 @@ function RaiseDialog({ onClose }: { onClose: () => void }): ReactNode {
       description="Gives every code that is not retired a new base rate from this date. Skill differentials stay as they are."
       fields={{
         effectiveFrom: defineDate('Starts'),
-        increaseCents: defineMoney('Raise', { hint: 'Dollars an hour, like 2.00' }),
+        increaseCents: defineMoney('Raise', {
+          hint: 'Dollars an hour, like 2.00',
+          range: { min: 1, max: 5_000 },
+        }),
       }}
       submitLabel="Raise all codes"
       onSubmit={async (rateIncrease) => {
