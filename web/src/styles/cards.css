@@ -126,6 +126,10 @@ button.list-row[aria-current='true'] {
     padding-inline: 12px;
   }
 
+  .list > * + .list-row::before {
+    inset-inline: 12px;
+  }
+
   .list-row-title {
     font-size: 0.9375rem;
   }
@@ -201,6 +205,7 @@ button.list-row[aria-current='true'] {
   display: flex;
   flex-wrap: wrap;
   row-gap: 12px;
+  overflow: hidden;
   text-align: center;
 }
 
@@ -216,8 +221,9 @@ button.list-row[aria-current='true'] {
   padding: 0 4px;
 }
 
+/* The divider falls outside the bar, and is clipped, at the start of each line. */
 .summary-bar > div + div {
-  border-left: var(--outline);
+  box-shadow: -1px 0 var(--border);
 }
 
 .prompt-card {

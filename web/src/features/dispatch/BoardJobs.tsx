@@ -61,7 +61,7 @@ export function BoardJobs({ board }: { board: Board }): ReactNode {
 }
 
 function describeJob({ jobCode, vesselName, startTime }: Job): string {
-  return joinDetails(jobCode, vesselName && formatShipName(vesselName), formatClockTime(startTime));
+  return joinDetails(jobCode, formatClockTime(startTime), vesselName && formatShipName(vesselName));
 }
 
 function JobRow({ board, job, onOpen }: { board: Board; job: Job; onOpen: () => void }): ReactNode {
