@@ -169,8 +169,8 @@ const tourDeskTables: Tour = async ({ website, inspectState }) => {
   await website.page.getByText('Saved the contact.').waitFor();
 
   const paths = `boards tapes pick-times alerts announcements documents contacts ship-calls
-    ship-profiles terminals map-features job-codes job-codes/STRAD holidays pay-periods
-    dispatch-times moderation editors audit-log`.split(/\s+/);
+    ship-profiles terminals map-features job-codes job-codes/STRAD premiums holidays
+    pay-periods dispatch-times moderation editors audit-log`.split(/\s+/);
   for (const path of paths) {
     await website.open(`/desk/${path}`);
     await inspectState(`desk-${path.replace('/', '-').toLowerCase()}`);

@@ -8,7 +8,7 @@ import { PYTHON_PATH, SERVER_DIRECTORY } from '../../dev/scripts/projectPaths';
 import { startTestServer } from '../../dev/testing/testServer';
 import { createWavFile, expect, test as base } from '../support/website';
 
-// These uploads replace whole lists, so they get an empty server that no other file shares.
+// These tests replace whole lists and pay tables, so they get an empty server that no other file shares.
 const test = base.extend({
   server: [
     async ({}, provide) => {
@@ -178,6 +178,18 @@ test('removing a transcript file brings back the typed text', async ({ website }
   await website.clickButton('Remove wrong.txt');
 
   await expect(website.page.getByLabel('Or paste the transcript')).toHaveValue('Typed first');
+});
+
+test('an edited shift premium is saved', async ({ website }) => {
+  await website.openAsEditor('/desk/premiums');
+
+  await website.clickButton('Edit Hoot, weekday');
+  await website.fillForm({ 'Rate factor': '1.65' });
+  await website.clickButton('Save');
+
+  await expect(
+    website.page.getByRole('row', { name: 'Hoot, weekday × 1.65 × 1.125' }),
+  ).toBeVisible();
 });
 
 test('setting every day’s dispatch times starts the countdown', async ({ website }) => {

@@ -60,6 +60,7 @@ const deskRoutes: RouteObject[] = [
   createDeskRoute('map-features', 'MapFeaturesPage'),
   createDeskRoute('job-codes', 'JobCodesPage'),
   createDeskRoute('job-codes/:code', 'JobRatesPage'),
+  createDeskRoute('premiums', 'PremiumsPage'),
   createDeskRoute('holidays', 'HolidaysPage'),
   createDeskRoute('pay-periods', 'PayPeriodsPage'),
   createDeskRoute('dispatch-times', 'DispatchTimesPage'),

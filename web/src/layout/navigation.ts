@@ -19,6 +19,7 @@ import {
   Megaphone,
   NotebookPen,
   PartyPopper,
+  Percent,
   Ship,
   Timer,
   UserCog,
@@ -76,6 +77,7 @@ export const DESK_GROUPS: { title?: string; items: NavigationItem[] }[] = [
     title: 'Pay and times',
     items: [
       { label: 'Job codes', path: '/desk/job-codes', icon: BadgeDollarSign },
+      { label: 'Shift premiums', path: '/desk/premiums', icon: Percent },
       { label: 'Holidays', path: '/desk/holidays', icon: PartyPopper },
       { label: 'Pay periods', path: '/desk/pay-periods', icon: CalendarRange },
       { label: 'Dispatch times', path: '/desk/dispatch-times', icon: Clock },

@@ -15,6 +15,7 @@ export { AnnouncementsPage, DeskAlertsPage } from './NoticesPages';
 export { OverviewPage } from './OverviewPage';
 export { PayPeriodsPage } from './PayPeriodsPage';
 export { PickTimesPage } from './PickTimesPage';
+export { PremiumsPage } from './PremiumsPage';
 export { CorrectBoardPage, PublishBoardPage } from './PublishBoardPage';
 export { ShipCallsPage } from './ShipCallsPage';
 export { ShipProfilesPage } from './ShipProfilesPage';
