@@ -1,3 +1,6 @@
+import { formatLongDate } from 'src/utils/plainDate';
+import { getPortDate } from 'src/utils/portTime';
+
 import { pressButton } from '../support/backup';
 import { createPost, getPostRow } from '../support/community';
 import { captureScreen } from '../support/screenshots';
@@ -69,7 +72,9 @@ test("a guest's screen, which has no socket, loads after the outage", async ({
   await captureScreen(page, 'faults/proxy-502-guest-calendar');
   await deployment.startService('api');
 
-  await expect(page.getByText(OUTAGE_MESSAGE)).toBeHidden(RECOVERY_TIMEOUT);
+  const dayHeading = page.getByRole('heading', { name: formatLongDate(getPortDate(Date.now())) });
+  await expect(dayHeading).toBeVisible(RECOVERY_TIMEOUT);
+  await expect(page.getByText(OUTAGE_MESSAGE)).toBeHidden();
 });
 
 test('a sign-out during the outage ends the session afterwards', async ({
