@@ -9,7 +9,7 @@ const ANIMATION_DURATION_MS = 400;
 
 /**
  * `TEXT_SCALE=1.5` enlarges text as the phone's accessibility setting would. The browser ignores
- * `maxFontSizeMultiplier` and `adjustsFontSizeToFit`, so they are read from React's props.
+ * the props that limit scaling, such as `maxFontSizeMultiplier`, so they are read from React.
  */
 async function scaleText(page: Page, scale: number): Promise<void> {
   await page.evaluate((requestedScale) => {
@@ -26,7 +26,8 @@ async function scaleText(page: Page, scale: number): Promise<void> {
       return { element, fontSize, lineHeight, props: findTextProps(element) };
     });
     for (const { element, fontSize, lineHeight, props } of measurements) {
-      const factor = Math.min(requestedScale, props.maxFontSizeMultiplier ?? Infinity);
+      const maxFactor = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
+      const factor = Math.min(requestedScale, maxFactor ?? Infinity);
       element.dataset.scaled = 'true';
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
