@@ -138,6 +138,32 @@ describe('the same date and type logged on two phones', () => {
     expect([first.shifts, second.shifts]).toEqual([[shift], [shift]]);
   });
 
+  test('an offline edit of a shift that was removed as a copy is offered as a choice', async () => {
+    await first.saveShifts({ ...shift, id: HIGH_ID });
+    await first.runSync();
+    await first.saveShifts({ ...shift, id: HIGH_ID, otMinutes: 120 });
+    await second.saveShifts(shift);
+    await second.runSync();
+
+    await syncBothPhones();
+
+    const [duplicates] = findConflictingShifts(second.shifts);
+    expect(duplicates.map(({ otMinutes }) => otMinutes).sort()).toEqual([0, 120]);
+  });
+
+  test('an unedited copy stays removed when the kept shift has changed', async () => {
+    await first.saveShifts({ ...shift, id: HIGH_ID });
+    await first.runSync();
+    await second.saveShifts(shift);
+    await second.runSync();
+    await second.saveShifts({ ...shift, otMinutes: 120 });
+    await second.runSync();
+
+    await first.runSync();
+
+    expect(first.shifts).toEqual([{ ...shift, otMinutes: 120 }]);
+  });
+
   test('two phones that resolve the same duplicate differently keep one shift', async () => {
     await runWithClockOffset(-2 * HOUR_MS, async () => {
       await first.saveShifts({ ...shift, notes: 'first' });

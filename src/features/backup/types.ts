@@ -27,6 +27,8 @@ export interface RecordVersion {
   updatedAt: number;
   /** Null in a tombstone. */
   content: RecordContent | null;
+  /** In the tombstone of an exact copy: the `updatedAt` of the version that was that copy. */
+  copyUpdatedAt?: number | null;
 }
 
 export type CloudCopyReference = Pick<RecordBatch, 'keyId' | 'epoch'>;

@@ -37,6 +37,8 @@ const MIGRATIONS = [
      last_synced_at INTEGER
    );
    INSERT INTO sync_state DEFAULT VALUES;`,
+  // In the tombstone of an exact copy: the updated_at of the version that was that copy.
+  'ALTER TABLE records ADD COLUMN copy_updated_at INTEGER;',
 ];
 
 function getDatabaseName(userId: string): string {

@@ -1,5 +1,6 @@
 // Drives the phones of one account through steps, and records what their users did.
 
+import { deriveRescuedId } from 'src/features/backup/sync/rescueEdits';
 import {
   commitDeletions,
   deleteShift,
@@ -102,6 +103,16 @@ export class SyncSimulation {
     );
   }
 
+  /** Sync may save a version again under a derived id. Each one seen joins `savedVersions`. */
+  private recordRescuedVersions(phone: SimulatedPhone) {
+    const rescuedVersions = phone.shifts.filter((shift) =>
+      this.savedVersions.some(
+        (version) => deriveRescuedId(version.id) === shift.id && hasSameDetails(version, shift),
+      ),
+    );
+    this.savedVersions.push(...rescuedVersions);
+  }
+
   runStep(step: Step): Promise<unknown> {
     const device = this.devices[step.phoneIndex]!;
     return runWithClockOffset(device.clockOffsetMs, () => this.applyStep(device, step));
@@ -113,8 +124,8 @@ export class SyncSimulation {
       device.isOnline = true;
       await device.phone.dispatch(commitDeletions(device.phone.state.records.pendingDeletionIds));
     }
-    // The second round spreads the first round's pushes, and the third any copies that it deleted.
-    for (let round = 0; round < 3; round += 1) {
+    // The second round spreads the first round's pushes, and the others what it deleted or rescued.
+    for (let round = 0; round < 4; round += 1) {
       for (const device of this.devices) {
         await runWithClockOffset(device.clockOffsetMs, () => this.runSync(device));
       }
@@ -161,9 +172,10 @@ export class SyncSimulation {
     }
   }
 
-  private runSync({ phone, isOnline }: Device, interceptor: Interceptor | null = null) {
+  private async runSync({ phone, isOnline }: Device, interceptor: Interceptor | null = null) {
     phone.interceptor = isOnline ? interceptor : rejectRequests;
-    return phone.runSync();
+    await phone.runSync();
+    this.recordRescuedVersions(phone);
   }
 
   private async runSyncAndRestart(device: Device, operationCount: number) {

@@ -2,7 +2,7 @@ import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import * as z from 'zod/mini';
 
 import type { EncryptedRecord } from 'src/api/generated';
-import { type RecordContent, type RecordType, SHIFT_TYPES } from 'src/features/records/types';
+import { type RecordType, SHIFT_TYPES } from 'src/features/records/types';
 
 import type { GetRandomBytes, RecordVersion } from '../types';
 import { decryptBytes, encryptBytes } from './aead';
@@ -28,6 +28,8 @@ const contentSchemas = {
   payStub: z.object({ payday: z.iso.date(), grossCents: z.number() }),
 } satisfies Record<RecordType, unknown>;
 
+const tombstoneSchema = z.nullable(z.object({ copyUpdatedAt: z.number() }));
+
 export interface RecordKey {
   userId: string;
   dataKey: Uint8Array;
@@ -41,13 +43,13 @@ export interface DecryptedRecords {
 
 export function encryptRecord(
   { userId, dataKey }: RecordKey,
-  { id, recordType, updatedAt, content }: RecordVersion,
+  { id, recordType, updatedAt, content, copyUpdatedAt }: RecordVersion,
   getRandomBytes: GetRandomBytes,
 ): EncryptedRecord {
   const header = { formatVersion: FORMAT_VERSION, id, recordType, updatedAt, deleted: !content };
-  const plaintext = padBytes(
-    utf8fromString(JSON.stringify(content && { ...content, id: undefined })),
-  );
+  const tombstoneFields = copyUpdatedAt ? { copyUpdatedAt } : null;
+  const fields = content ? { ...content, id: undefined } : tombstoneFields;
+  const plaintext = padBytes(utf8fromString(JSON.stringify(fields)));
   const associatedData = formatAssociatedData(userId, header);
   return {
     ...header,
@@ -63,7 +65,7 @@ export function decryptRecords(
   for (const record of records) {
     const { id, recordType, updatedAt } = record;
     try {
-      result.versions.push({ id, recordType, updatedAt, content: decryptContent(key, record) });
+      result.versions.push({ id, recordType, updatedAt, ...decryptContent(key, record) });
     } catch {
       // The error is dropped because a parser's message can quote the plaintext.
       result.unreadableRecords.push(record);
@@ -75,14 +77,14 @@ export function decryptRecords(
 function decryptContent(
   { userId, dataKey }: RecordKey,
   record: EncryptedRecord,
-): RecordContent | null {
+): Pick<RecordVersion, 'content' | 'copyUpdatedAt'> {
   if (record.formatVersion !== FORMAT_VERSION) {
     throw new RangeError(`formatVersion must be ${FORMAT_VERSION}, got ${record.formatVersion}`);
   }
   const plaintext = decryptBytes(dataKey, record.ciphertext, formatAssociatedData(userId, record));
-  if (record.deleted) return null;
-  const fields = contentSchemas[record.recordType].parse(JSON.parse(utf8toString(plaintext)));
-  return { id: record.id, ...fields };
+  const fields: unknown = JSON.parse(utf8toString(plaintext));
+  if (record.deleted) return { content: null, ...tombstoneSchema.parse(fields) };
+  return { content: { id: record.id, ...contentSchemas[record.recordType].parse(fields) } };
 }
 
 export function formatAssociatedData(

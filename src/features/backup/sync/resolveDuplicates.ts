@@ -1,11 +1,11 @@
 import { getNaturalKey, hasSameDetails } from 'src/features/records/duplicates';
-import { mergeDuplicates, writeTombstones } from 'src/features/records/recordRepository';
+import { mergeDuplicates } from 'src/features/records/recordRepository';
 import type { RecordContent } from 'src/features/records/types';
 import type { SqlExecutor } from 'src/services/database';
 import { groupBy } from 'src/utils/collections';
 
 import type { RecordVersion } from '../types';
-import { readDuplicateVersions } from './versionRepository';
+import { deleteCopies, readDuplicateVersions } from './versionRepository';
 
 type LiveVersion = RecordVersion & { content: RecordContent };
 
@@ -19,7 +19,7 @@ export async function resolveTrivialDuplicates(transaction: SqlExecutor): Promis
   const groups = [...groupBy(liveVersions, ({ content }) => getNaturalKey(content)).values()];
 
   const copyIds = groups.flatMap(findCopyIds);
-  await writeTombstones(transaction, copyIds);
+  await deleteCopies(transaction, copyIds);
 
   const stubGroups = groups.filter(
     (group) => group[0]?.recordType === 'payStub' && group.length - findCopyIds(group).length > 1,

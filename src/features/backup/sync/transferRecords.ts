@@ -6,6 +6,7 @@ import { decryptRecords, encryptRecord } from '../crypto/records';
 import { hasErrorCode } from '../errors';
 import type { CloudCopyReference, SyncProgress } from '../types';
 import type { BackupContext } from './context';
+import { rescueEditedCopies } from './rescueEdits';
 import { advanceCursor } from './syncState';
 import {
   markVersionsPushed,
@@ -40,6 +41,7 @@ export async function storeServerRecords(
   await run.database.runTransaction(async (transaction) => {
     await updateSyncState?.(transaction);
     await timestampEdits(transaction, run.getServerTime());
+    await rescueEditedCopies(transaction, decrypted.versions);
     await mergeServerRecords(transaction, decrypted);
   });
   if (decrypted.versions.length > 0) run.onRecordsChanged();

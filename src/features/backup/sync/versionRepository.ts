@@ -2,6 +2,7 @@
 
 import type { EncryptedRecord } from 'src/api/generated';
 import { getNaturalKey } from 'src/features/records/duplicates';
+import { writeTombstones } from 'src/features/records/recordRepository';
 import type { SqlExecutor } from 'src/services/database';
 
 import type { DecryptedRecords } from '../crypto/records';
@@ -9,7 +10,8 @@ import type { RecordVersion } from '../types';
 
 type VersionRow = Omit<RecordVersion, 'content'> & { content: string | null };
 
-const VERSION_COLUMNS = 'id, record_type AS recordType, updated_at AS updatedAt, content';
+const VERSION_COLUMNS = `id, record_type AS recordType, updated_at AS updatedAt, content,
+  copy_updated_at AS copyUpdatedAt`;
 
 function parseVersionRow(row: VersionRow): RecordVersion {
   return { ...row, content: row.content === null ? null : JSON.parse(row.content) };
@@ -63,20 +65,22 @@ export async function mergeServerRecords(
   transaction: SqlExecutor,
   { versions, unreadableRecords }: DecryptedRecords,
 ): Promise<void> {
-  const rows = versions.map(({ id, recordType, updatedAt, content }) => [
+  const rows = versions.map(({ id, recordType, updatedAt, content, copyUpdatedAt }) => [
     id,
     recordType,
     updatedAt,
     content,
     content && getNaturalKey(content),
+    copyUpdatedAt,
   ]);
   await transaction.query(
-    `INSERT INTO records (id, record_type, updated_at, content, natural_key, is_dirty)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, FALSE
+    `INSERT INTO records (id, record_type, updated_at, content, natural_key, copy_updated_at, is_dirty)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, FALSE
      FROM json_each(?) WHERE TRUE
      ON CONFLICT (id) DO UPDATE SET
        updated_at = excluded.updated_at, content = excluded.content,
-       natural_key = excluded.natural_key, is_dirty = FALSE,
+       natural_key = excluded.natural_key, copy_updated_at = excluded.copy_updated_at,
+       is_dirty = FALSE,
        is_deletion_pending = is_deletion_pending AND excluded.content IS NOT NULL
      WHERE (excluded.content IS NULL, excluded.updated_at) >= (content IS NULL, updated_at)`,
     [JSON.stringify(rows)],
@@ -104,6 +108,18 @@ export async function readDuplicateVersions(transaction: SqlExecutor): Promise<R
      ORDER BY id`,
   );
   return rows.map(parseVersionRow);
+}
+
+/** Deletes `ids` as exact copies of other records. Call `timestampEdits` first. */
+export async function deleteCopies(
+  transaction: SqlExecutor,
+  ids: readonly string[],
+): Promise<void> {
+  await transaction.query(
+    'UPDATE records SET copy_updated_at = updated_at WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+  await writeTombstones(transaction, ids);
 }
 
 async function deleteUnreadableRecords(
