@@ -7,7 +7,7 @@ import { QueryBoundary, StaleBanner } from 'src/components/QueryBoundary';
 import { Screen } from 'src/components/Screen';
 import { ScrollContent } from 'src/components/ScrollContent';
 import { DocumentReader } from 'src/features/documents/components/DocumentReader';
-import { DOCUMENT_KINDS } from 'src/features/documents/documentKinds';
+import { DOCUMENT_KIND_LABELS } from 'src/features/documents/documentKinds';
 import { useCachedQuery } from 'src/features/responseCache/useCachedQuery';
 import type { RootScreenProps } from 'src/navigation/routes';
 
@@ -17,7 +17,7 @@ export function DocumentScreen({ route, navigation }: RootScreenProps<'Document'
   const document = query.currentData?.find(({ id }) => id === documentId);
 
   return (
-    <Screen title={document ? DOCUMENT_KINDS[document.kind].label : 'Rules'}>
+    <Screen title={document ? DOCUMENT_KIND_LABELS[document.kind] : 'Rules'}>
       {document ? (
         <DocumentReader
           key={documentId}

@@ -1,6 +1,8 @@
 import type { Board, Job } from 'src/api/generated';
 import { groupBy, sumBy } from 'src/utils/collections';
-import { normalizeShipName } from 'src/utils/shipName';
+import { formatClockTime } from 'src/utils/portTime';
+import { formatShipName, normalizeShipName } from 'src/utils/shipName';
+import { joinDetails } from 'src/utils/text';
 
 export interface BoardTotals {
   headcount: number;
@@ -41,3 +43,8 @@ export function groupJobsByTerminal({ jobs, removedJobs }: Board): TerminalGroup
 }
 
 export const BOARD_KIND_LABELS = { early: 'Early', final: 'Final' } as const;
+
+/** "LASH · 8:00 AM · Ever Kestrel" */
+export function describeJob({ jobCode, startTime, vesselName }: Job): string {
+  return joinDetails(jobCode, formatClockTime(startTime), vesselName && formatShipName(vesselName));
+}

@@ -13,16 +13,10 @@ import { cacheResponse } from 'src/features/responseCache/responseCache';
 import { useAppDispatch } from 'src/hooks/redux';
 import { useIsNarrow } from 'src/hooks/useIsNarrow';
 import { formatWholeDollars } from 'src/utils/money';
-import { formatClockTime } from 'src/utils/portTime';
-import { formatShipName } from 'src/utils/shipName';
-import { formatSignedInteger, joinDetails } from 'src/utils/text';
+import { formatSignedInteger } from 'src/utils/text';
 
+import { describeJob } from '../boardSummary';
 import { useJobPay } from '../useJobPay';
-
-function describeJob(job: Job): string {
-  const shipName = job.vesselName && formatShipName(job.vesselName);
-  return joinDetails(job.jobCode, formatClockTime(job.startTime), shipName);
-}
 
 function JobChangePill({ job }: { job: Job }): ReactNode {
   if (job.isNew) return <Pill label="New" tone="success" />;

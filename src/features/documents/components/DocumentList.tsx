@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +20,10 @@ import { spacing } from 'src/theme/tokens';
 import { formatDateWithYear } from 'src/utils/plainDate';
 import { getPortDate } from 'src/utils/portTime';
 
-import { DOCUMENT_KINDS } from '../documentKinds';
+import { DOCUMENT_KIND_LABELS } from '../documentKinds';
 import { DocumentSearchResults } from './DocumentSearchResults';
+
+const ICONS_BY_KIND = { rule: BookOpen, contract: ScrollText, safety: HardHat };
 
 /** All documents by kind, or the passages that match the search. */
 export function DocumentList(): ReactNode {
@@ -54,8 +58,8 @@ export function DocumentList(): ReactNode {
 
 function DocumentsByKind({ query }: { query: QueryState<Document[]> }): ReactNode {
   const navigation = useNavigation();
-  const groups = Object.entries(DOCUMENT_KINDS)
-    .map(([kind, { label }]) => ({
+  const groups = Object.entries(DOCUMENT_KIND_LABELS)
+    .map(([kind, label]) => ({
       key: kind,
       title: label,
       rows: query.currentData?.filter((document) => document.kind === kind) ?? [],
@@ -81,7 +85,7 @@ function DocumentsByKind({ query }: { query: QueryState<Document[]> }): ReactNod
       }
       {...createGroupedListProps(groups, (document) => (
         <ListRow
-          leading={<IconTile icon={DOCUMENT_KINDS[document.kind].icon} />}
+          leading={<IconTile icon={ICONS_BY_KIND[document.kind]} />}
           title={document.title}
           subtitle={`Updated ${formatDateWithYear(getPortDate(document.updatedAt))}`}
           onPress={() => navigation.navigate('Document', { documentId: document.id })}

@@ -2,12 +2,14 @@ import { ClipboardList, StickyNote } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
 import type { Board, Job } from 'src/api/generated';
-import { calculateBoardTotals, groupJobsByTerminal } from 'src/features/dispatch/boardSummary';
+import {
+  calculateBoardTotals,
+  describeJob,
+  groupJobsByTerminal,
+} from 'src/features/dispatch/boardSummary';
 import { calculateJobPay, convertJobToShift } from 'src/features/dispatch/jobPay';
 import { formatMoney } from 'src/utils/money';
-import { formatClockTime } from 'src/utils/portTime';
-import { formatShipName } from 'src/utils/shipName';
-import { formatCount, formatSignedInteger, joinDetails } from 'src/utils/text';
+import { formatCount, formatSignedInteger } from 'src/utils/text';
 import { EmptyState } from 'web/components/EmptyState';
 import { ListRow } from 'web/components/ListRow';
 import { Section } from 'web/components/Page';
@@ -58,10 +60,6 @@ export function BoardJobs({ board }: { board: Board }): ReactNode {
       {openJob && <JobDialog board={board} job={openJob} onClose={() => setOpenJobId(undefined)} />}
     </div>
   );
-}
-
-function describeJob({ jobCode, vesselName, startTime }: Job): string {
-  return joinDetails(jobCode, formatClockTime(startTime), vesselName && formatShipName(vesselName));
 }
 
 function JobRow({ board, job, onOpen }: { board: Board; job: Job; onOpen: () => void }): ReactNode {

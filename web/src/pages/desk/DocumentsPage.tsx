@@ -8,6 +8,7 @@ import {
   useListDocumentsQuery,
   useUpdateDocumentMutation,
 } from 'src/api/generated';
+import { DOCUMENT_KIND_LABELS } from 'src/features/documents/documentKinds';
 import { formatDateWithYear } from 'src/utils/plainDate';
 import { getPortDate } from 'src/utils/portTime';
 import {
@@ -20,15 +21,9 @@ import { Page } from 'web/components/Page';
 import { createOptions } from 'web/components/SegmentedControl';
 import { ResourceTable } from 'web/features/resources/ResourceTable';
 
-const KIND_LABELS = {
-  rule: 'Working rules',
-  contract: 'Contract references',
-  safety: 'Safety code',
-};
-
 const fields: FieldDefinitions<DocumentInput> = {
   title: defineText('Title', { isHalfWidth: true }),
-  kind: defineSelect('Type', createOptions(KIND_LABELS)),
+  kind: defineSelect('Type', createOptions(DOCUMENT_KIND_LABELS)),
   body: defineLongText('Text', {
     hint: 'Each line is a paragraph. Start a line with “# ” to make it a heading.',
     rowCount: 16,
@@ -55,7 +50,7 @@ export function DocumentsPage(): ReactNode {
         getName={({ title }) => title}
         columns={[
           { header: 'Title', getText: ({ title }) => title, format: 'long' },
-          { header: 'Type', getText: ({ kind }) => KIND_LABELS[kind] },
+          { header: 'Type', getText: ({ kind }) => DOCUMENT_KIND_LABELS[kind] },
           { header: 'Updated', getText: (row) => formatDateWithYear(getPortDate(row.updatedAt)) },
         ]}
         create={{ fields, save: (documentInput) => createDocument({ documentInput }) }}
