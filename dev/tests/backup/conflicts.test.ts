@@ -151,6 +151,39 @@ describe('the same date and type logged on two phones', () => {
     expect(duplicates.map(({ otMinutes }) => otMinutes).sort()).toEqual([0, 120]);
   });
 
+  test('an edit that is rescued during a push is sent by the same sync', async () => {
+    // Its derived id sorts before it, and so before the batch that has just been pushed.
+    const copy = { ...shift, id: 'ffffffff-0000-4000-8000-000000000000' };
+    await first.saveShifts(copy);
+    await first.runSync();
+    await first.saveShifts({ ...copy, otMinutes: 120 });
+    await second.saveShifts(shift);
+    first.interceptor = async (request, send) => {
+      if (isPush(request)) await second.runSync();
+      return send();
+    };
+
+    await first.runSync();
+
+    expect(first.state.records.waitingChangeCount).toBe(0);
+  });
+
+  test('a backed-up edit survives the late push of its deletion as a copy', async () => {
+    await first.saveShifts({ ...shift, id: HIGH_ID });
+    await first.runSync();
+    await second.saveShifts(shift);
+    second.interceptor = (request, send) =>
+      isPush(request) ? Promise.reject(createUnreachableError()) : send();
+    await second.runSync();
+    second.interceptor = null;
+    await first.saveShifts({ ...shift, id: HIGH_ID, otMinutes: 120 });
+    await first.runSync();
+
+    await second.runSync();
+
+    expect(second.shifts.map(({ otMinutes }) => otMinutes).sort()).toEqual([0, 120]);
+  });
+
   test('an unedited copy stays removed when the kept shift has changed', async () => {
     await first.saveShifts({ ...shift, id: HIGH_ID });
     await first.runSync();

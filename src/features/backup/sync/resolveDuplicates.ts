@@ -1,13 +1,14 @@
 import { getNaturalKey, hasSameDetails } from 'src/features/records/duplicates';
 import { mergeDuplicates } from 'src/features/records/recordRepository';
-import type { RecordContent } from 'src/features/records/types';
 import type { SqlExecutor } from 'src/services/database';
 import { groupBy } from 'src/utils/collections';
 
-import type { RecordVersion } from '../types';
-import { deleteCopies, readDuplicateVersions } from './versionRepository';
-
-type LiveVersion = RecordVersion & { content: RecordContent };
+import {
+  deleteCopies,
+  isLiveVersion,
+  type LiveVersion,
+  readDuplicateVersions,
+} from './versionRepository';
 
 /**
  * Resolves the duplicates that need no choice: exact copies are deleted, and of two stubs for one
@@ -15,7 +16,7 @@ type LiveVersion = RecordVersion & { content: RecordContent };
  */
 export async function resolveTrivialDuplicates(transaction: SqlExecutor): Promise<boolean> {
   const versions = await readDuplicateVersions(transaction);
-  const liveVersions = versions.filter((version): version is LiveVersion => !!version.content);
+  const liveVersions = versions.filter(isLiveVersion);
   const groups = [...groupBy(liveVersions, ({ content }) => getNaturalKey(content)).values()];
 
   const copyIds = groups.flatMap(findCopyIds);

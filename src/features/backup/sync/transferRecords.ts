@@ -36,15 +36,17 @@ export async function storeServerRecords(
   run: SyncRun,
   records: readonly EncryptedRecord[],
   updateSyncState?: (transaction: SqlExecutor) => Promise<void>,
-): Promise<void> {
+): Promise<{ hasRescuedEdits: boolean }> {
   const decrypted = decryptRecords(run, records);
-  await run.database.runTransaction(async (transaction) => {
+  const result = await run.database.runTransaction(async (transaction) => {
     await updateSyncState?.(transaction);
     await timestampEdits(transaction, run.getServerTime());
-    await rescueEditedCopies(transaction, decrypted.versions);
+    const hasRescuedEdits = await rescueEditedCopies(transaction, decrypted.versions);
     await mergeServerRecords(transaction, decrypted);
+    return { hasRescuedEdits };
   });
   if (decrypted.versions.length > 0) run.onRecordsChanged();
+  return result;
 }
 
 /** Pulls page by page. Each page commits with its cursor, so an interrupted pull resumes. */
@@ -99,12 +101,17 @@ async function pushDirtyRecords(
     const result = await run.api.pushRecords({ ...run.reference, records });
     const rejectedIds = new Set(result.winners.map(({ id }) => id));
     const acceptedVersions = versions.filter(({ id }) => !rejectedIds.has(id));
-    await storeServerRecords(run, result.winners, async (transaction) => {
-      await markVersionsPushed(transaction, acceptedVersions);
-      await advanceCursor(transaction, result.previousSequence, result.sequence);
-    });
+    const { hasRescuedEdits } = await storeServerRecords(
+      run,
+      result.winners,
+      async (transaction) => {
+        await markVersionsPushed(transaction, acceptedVersions);
+        await advanceCursor(transaction, result.previousSequence, result.sequence);
+      },
+    );
 
-    afterId = lastVersion.id;
+    // A rescued edit has a new id, which can sort before this batch.
+    afterId = hasRescuedEdits ? '' : lastVersion.id;
     pushedCount += versions.length;
     if (pushedCount < waitingChangeCount && versions.length === PUSH_BATCH_SIZE) {
       run.onProgress({ direction: 'upload', fraction: pushedCount / waitingChangeCount });

@@ -3,15 +3,22 @@
 import type { EncryptedRecord } from 'src/api/generated';
 import { getNaturalKey } from 'src/features/records/duplicates';
 import { writeTombstones } from 'src/features/records/recordRepository';
+import type { RecordContent } from 'src/features/records/types';
 import type { SqlExecutor } from 'src/services/database';
 
 import type { DecryptedRecords } from '../crypto/records';
 import type { RecordVersion } from '../types';
 
+export type LiveVersion = RecordVersion & { content: RecordContent };
+
 type VersionRow = Omit<RecordVersion, 'content'> & { content: string | null };
 
 const VERSION_COLUMNS = `id, record_type AS recordType, updated_at AS updatedAt, content,
   copy_updated_at AS copyUpdatedAt`;
+
+export function isLiveVersion(version: RecordVersion): version is LiveVersion {
+  return version.content !== null;
+}
 
 function parseVersionRow(row: VersionRow): RecordVersion {
   return { ...row, content: row.content === null ? null : JSON.parse(row.content) };
@@ -28,6 +35,19 @@ export async function timestampEdits(transaction: SqlExecutor, serverTime: numbe
      WHERE edited_at IS NOT NULL`,
     [serverTime - Date.now(), serverTime],
   );
+}
+
+/** The stored versions of `ids`, without shifts whose deletion is pending. */
+export async function readVersions(
+  transaction: SqlExecutor,
+  ids: readonly string[],
+): Promise<RecordVersion[]> {
+  const rows = await transaction.query<VersionRow>(
+    `SELECT ${VERSION_COLUMNS} FROM records
+     WHERE id IN (SELECT value FROM json_each(?)) AND NOT is_deletion_pending`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map(parseVersionRow);
 }
 
 /** Dirty records with an id above `afterId`, by id. Call `timestampEdits` first. */
