@@ -31,15 +31,19 @@ class Cluster:
 
     async def start(self) -> None:
         options = f"-h {LOOPBACK_HOST} -p {self.port} -c unix_socket_directories=''"
-        await self.run_tool("pg_ctl", "start", "--log=server.log", f"--options={options}")
+        await asyncio.to_thread(
+            self.run_tool, "pg_ctl", "start", "--log=server.log", f"--options={options}"
+        )
 
     async def crash(self) -> None:
-        """Stop without a checkpoint, so the next start has to replay the write-ahead log."""
-        await self.run_tool("pg_ctl", "stop", "--mode=immediate")
+        await asyncio.to_thread(self.stop_immediately)
 
-    async def run_tool(self, name: str, *arguments: str) -> None:
-        await asyncio.to_thread(
-            subprocess.run,
+    def stop_immediately(self) -> None:
+        """Stop without a checkpoint, so the next start has to replay the write-ahead log."""
+        self.run_tool("pg_ctl", "stop", "--mode=immediate")
+
+    def run_tool(self, name: str, *arguments: str) -> None:
+        subprocess.run(
             [_find_binary_directory() / name, "--pgdata=data", *arguments],
             cwd=self.directory,
             user=SYSTEM_USER,
@@ -60,12 +64,13 @@ async def start_cluster() -> AsyncIterator[Cluster]:
         if SYSTEM_USER:
             shutil.chown(directory, SYSTEM_USER)
         cluster = Cluster(Path(directory), find_free_port())
-        await cluster.run_tool(
+        cluster.run_tool(
             "initdb", "--username=drill", "--auth=trust", "--encoding=UTF8", "--no-sync"
         )
         await cluster.start()
         try:
             yield cluster
         finally:
+            # Synchronous, so that a second cancellation cannot delete a running cluster's files.
             if cluster.is_running:
-                await cluster.crash()
+                cluster.stop_immediately()
