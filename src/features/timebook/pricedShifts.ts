@@ -35,27 +35,51 @@ export function sortShifts(shifts: readonly Shift[]): Shift[] {
 }
 
 /**
- * The shifts that count in totals, newest first, with their pay.
+ * Returns a function that gives the shifts that count in totals, newest first, with their pay.
+ * It remembers each shift object's pay, so after a save it prices only what changed.
  *
  * Two offline phones can save the same type on the same date: only the lowest id counts.
  * Holiday pay goes to the first shift of a date.
  */
+export function createShiftPricer(
+  tables: PayTables,
+  isHolidayPayEnabled: boolean,
+): (shifts: readonly Shift[]) => PricedShift[] {
+  // Two caches, because a save can make another shift the first of its date.
+  const firstShiftCache = new WeakMap<Shift, PricedShift>();
+  const laterShiftCache = new WeakMap<Shift, PricedShift>();
+
+  function priceShift(shift: Shift, isFirstOfDate: boolean): PricedShift {
+    const cache = isFirstOfDate ? firstShiftCache : laterShiftCache;
+    let pricedShift = cache.get(shift);
+    if (!pricedShift) {
+      const pay = calculatePay(tables, shift, isHolidayPayEnabled && isFirstOfDate);
+      pricedShift = { shift, pay };
+      cache.set(shift, pricedShift);
+    }
+    return pricedShift;
+  }
+
+  return (shifts) => {
+    const pricedShifts: PricedShift[] = [];
+    let previousShift: Shift | undefined;
+    for (const shift of sortShifts(shifts)) {
+      const isFirstOfDate = previousShift?.date !== shift.date;
+      if (isFirstOfDate || previousShift?.shiftType !== shift.shiftType) {
+        pricedShifts.push(priceShift(shift, isFirstOfDate));
+      }
+      previousShift = shift;
+    }
+    return pricedShifts.reverse();
+  };
+}
+
 export function priceShifts(
   shifts: readonly Shift[],
   tables: PayTables,
   isHolidayPayEnabled: boolean,
 ): PricedShift[] {
-  const pricedShifts: PricedShift[] = [];
-  let previousShift: Shift | undefined;
-  for (const shift of sortShifts(shifts)) {
-    const isFirstOfDate = previousShift?.date !== shift.date;
-    if (isFirstOfDate || previousShift?.shiftType !== shift.shiftType) {
-      const pay = calculatePay(tables, shift, isHolidayPayEnabled && isFirstOfDate);
-      pricedShifts.push({ shift, pay });
-    }
-    previousShift = shift;
-  }
-  return pricedShifts.reverse();
+  return createShiftPricer(tables, isHolidayPayEnabled)(shifts);
 }
 
 /** Whether no shift in `otherShifts` precedes a shift of this type on its date. */

@@ -6,12 +6,17 @@ import { selectPayTables } from 'src/features/referenceData/referenceDataSelecto
 import { useAppSelector } from 'src/hooks/redux';
 
 import { groupIntoPayWeeks, type PayWeek } from './payWeeks';
-import { type PricedShift, priceShifts } from './pricedShifts';
+import { createShiftPricer, type PricedShift } from './pricedShifts';
 import { getRecentWork } from './shiftDefaults';
 
+const selectShiftPricer = createSelector(
+  [selectPayTables, selectIsHolidayPayEnabled],
+  createShiftPricer,
+);
+
 const selectPricedShifts = createSelector(
-  [selectShifts, selectPayTables, selectIsHolidayPayEnabled],
-  priceShifts,
+  [selectShiftPricer, selectShifts],
+  (priceShifts, shifts) => priceShifts(shifts),
 );
 
 const selectPayWeeks = createSelector([selectPricedShifts, selectPayTables], groupIntoPayWeeks);
